@@ -1,0 +1,5 @@
+export interface Connectivity {
+  fetchIsOnline(): Promise<boolean>;
+  /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}

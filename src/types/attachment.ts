@@ -1,0 +1,13 @@
+export type MimeType = "image/jpeg" | "application/pdf";
+
+export interface LocalFile {
+  /** Relative to the attachment directory, whose absolute path changes between iOS app updates. */
+  name: string;
+  mimeType: MimeType;
+}
+
+/** A photo or PDF that is on this phone (`file`), on the server (`url`), or both. */
+export interface Attachment {
+  file: LocalFile | null;
+  url: string | null;
+}
