@@ -1,0 +1,80 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+import type { ApiError } from "../api/apiError";
+import type { Account } from "../api/generated";
+
+export type SessionPhase =
+  "restoring" | "storage_error" | "signed_out" | "unregistered" | "signed_in" | "disabled";
+
+interface SessionState {
+  phase: SessionPhase;
+  /** Non-null exactly when `phase` is "signed_in". */
+  account: Account | null;
+  /** Persisted in secure storage, never with the rest of this slice. */
+  token: string | null;
+  /** The device's clock, in milliseconds, when `token` was received. */
+  tokenReceivedAt: number;
+  /** Set when `phase` is "disabled". */
+  supportContact: string | null;
+}
+
+const initialState: SessionState = {
+  phase: "restoring",
+  account: null,
+  token: null,
+  tokenReceivedAt: 0,
+  supportContact: null,
+};
+
+interface ReceivedToken {
+  token: string;
+  tokenReceivedAt: number;
+}
+
+export const sessionSlice = createSlice({
+  name: "session",
+  initialState,
+  reducers: {
+    restorationFailed(state) {
+      state.phase = "storage_error";
+    },
+    /** A null `account` starts the session of an unregistered phone number. */
+    sessionStarted: (
+      _state,
+      { payload }: PayloadAction<ReceivedToken & { account: Account | null }>,
+    ): SessionState => ({
+      ...initialState,
+      ...payload,
+      phase: payload.account ? "signed_in" : "unregistered",
+    }),
+    /** The payload is the 401 error that ended the session, or null after a sign-out. */
+    sessionEnded(_state, { payload: error }: PayloadAction<ApiError | null>): SessionState {
+      if (error?.code !== "inactive") return { ...initialState, phase: "signed_out" };
+      const supportContact = String(error.params.supportContact);
+      return { ...initialState, phase: "disabled", supportContact };
+    },
+    tokenRenewed: (state, { payload }: PayloadAction<ReceivedToken>) => ({ ...state, ...payload }),
+    accountReceived(state, { payload: account }: PayloadAction<Account>) {
+      if (state.account?.id === account.id) state.account = account;
+    },
+  },
+  selectors: {
+    selectSessionPhase: (state) => state.phase,
+    selectIsRestored: ({ phase }) => phase !== "restoring" && phase !== "storage_error",
+    selectAccount: (state) => state.account,
+    selectUserId: (state) => state.account?.id ?? null,
+    selectToken: (state) => state.token,
+    selectSupportContact: (state) => state.supportContact,
+  },
+});
+
+export const { restorationFailed, sessionStarted, sessionEnded, tokenRenewed, accountReceived } =
+  sessionSlice.actions;
+export const {
+  selectSessionPhase,
+  selectIsRestored,
+  selectAccount,
+  selectUserId,
+  selectToken,
+  selectSupportContact,
+} = sessionSlice.selectors;
