@@ -1,0 +1,21 @@
+export const LANGUAGES = {
+  en: { nativeName: "English", englishName: "English" },
+  hi: { nativeName: "हिन्दी", englishName: "Hindi" },
+  bn: { nativeName: "বাংলা", englishName: "Bengali" },
+  mr: { nativeName: "मराठी", englishName: "Marathi" },
+  te: { nativeName: "తెలుగు", englishName: "Telugu" },
+  ta: { nativeName: "தமிழ்", englishName: "Tamil" },
+  gu: { nativeName: "ગુજરાતી", englishName: "Gujarati" },
+  ur: { nativeName: "اردو", englishName: "Urdu" },
+  kn: { nativeName: "ಕನ್ನಡ", englishName: "Kannada" },
+  or: { nativeName: "ଓଡ଼ିଆ", englishName: "Odia" },
+  ml: { nativeName: "മലയാളം", englishName: "Malayalam" },
+  pa: { nativeName: "ਪੰਜਾਬੀ", englishName: "Punjabi" },
+  as: { nativeName: "অসমীয়া", englishName: "Assamese" },
+  mai: { nativeName: "मैथिली", englishName: "Maithili" },
+  ne: { nativeName: "नेपाली", englishName: "Nepali" },
+} as const;
+
+export type LanguageCode = keyof typeof LANGUAGES;
+
+export const LANGUAGE_CODES = Object.keys(LANGUAGES) as LanguageCode[];
