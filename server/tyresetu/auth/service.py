@@ -1,0 +1,40 @@
+from sqlalchemy import delete, select
+
+from tyresetu.auth.otp import consume_otp
+from tyresetu.auth.schemas import SessionStatus, SignInResult
+from tyresetu.authorization.tokens import (
+    check_not_inactive,
+    issue_registration_token,
+    issue_user_token,
+    revoke_tokens,
+)
+from tyresetu.context import ServiceContext
+from tyresetu.live_updates.publisher import publish_account_event
+from tyresetu.models import Device, User
+
+
+def build_sign_in_result(context: ServiceContext, user: User) -> SignInResult:
+    check_not_inactive(context.settings, user)
+    return SignInResult(
+        token=issue_user_token(context.settings, user, context.now),
+        role=user.role,
+        status=SessionStatus(user.status),
+    )
+
+
+async def sign_in(context: ServiceContext, phone: str, code: str) -> SignInResult:
+    await consume_otp(context, phone, code)
+    user = await context.session.scalar(select(User).where(User.phone == phone))
+    if user is not None:
+        return build_sign_in_result(context, user)
+    return SignInResult(
+        token=issue_registration_token(context.settings, phone, context.now),
+        role=None,
+        status=SessionStatus.UNREGISTERED,
+    )
+
+
+async def sign_out(context: ServiceContext, user: User) -> None:
+    revoke_tokens(user)
+    await context.session.execute(delete(Device).where(Device.user_id == user.id))
+    await publish_account_event(context.session, user_id=user.id)

@@ -1,0 +1,5 @@
+from tyresetu.core.schemas import Schema
+
+
+class UploadResult(Schema):
+    url: str

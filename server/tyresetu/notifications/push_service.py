@@ -1,0 +1,119 @@
+from dataclasses import dataclass
+from datetime import date, timedelta
+from typing import Protocol
+from uuid import UUID
+
+from sqlalchemy import delete
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tyresetu.core.clock import Clock
+from tyresetu.live_updates.publisher import publish_event
+from tyresetu.live_updates.schemas import LiveEventType
+from tyresetu.models import Device, Notification, NotificationType, Reminder
+from tyresetu.notifications.schemas import NotificationParams
+
+FIRST_RETRY_DELAY = timedelta(seconds=30)
+
+
+@dataclass(frozen=True, kw_only=True)
+class NotificationPayload:
+    lead_id: UUID | None = None
+    sale_id: UUID | None = None
+    customer_name: str | None = None
+    points: int | None = None
+    reason: str | None = None
+    due_date: date | None = None
+
+
+class PushService(Protocol):
+    """Each operation only records work in the caller's transaction.
+
+    Delivery happens after the commit, so it can neither delay nor fail the causing action.
+    """
+
+    async def register_token(
+        self, session: AsyncSession, *, user_id: UUID, push_token: str, platform: str
+    ) -> None:
+        """Assign the installation `push_token` to `user_id`, replacing its previous user."""
+
+    async def send_notification(
+        self,
+        session: AsyncSession,
+        *,
+        user_id: UUID,
+        notification_type: NotificationType,
+        payload: NotificationPayload,
+    ) -> None:
+        """Notify `user_id`. A payload with a `due_date` is sent once per user, lead and date."""
+
+    async def schedule_reminder(
+        self, session: AsyncSession, *, lead_id: UUID, user_id: UUID, due_date: date | None
+    ) -> None:
+        """Replace the lead's reminder, or cancel it if `due_date` is None."""
+
+
+class DatabasePushService:
+    """Stores each notification and announces it on the user's WebSockets."""
+
+    def __init__(self, clock: Clock) -> None:
+        self.clock = clock
+
+    async def register_token(
+        self, session: AsyncSession, *, user_id: UUID, push_token: str, platform: str
+    ) -> None:
+        values = {"user_id": user_id, "platform": platform, "updated_at": self.clock()}
+        await session.execute(
+            insert(Device)
+            .values(push_token=push_token, **values)
+            .on_conflict_do_update(index_elements=[Device.push_token], set_=values)
+        )
+
+    async def send_notification(
+        self,
+        session: AsyncSession,
+        *,
+        user_id: UUID,
+        notification_type: NotificationType,
+        payload: NotificationPayload,
+    ) -> None:
+        now = self.clock()
+        notification_id = await session.scalar(
+            insert(Notification)
+            .values(
+                user_id=user_id,
+                type=notification_type,
+                params=NotificationParams.model_validate(payload).model_dump(mode="json"),
+                lead_id=payload.lead_id,
+                sale_id=payload.sale_id,
+                due_date=payload.due_date,
+                attempt_count=1,
+                next_attempt_at=now + FIRST_RETRY_DELAY,
+                created_at=now,
+            )
+            .on_conflict_do_nothing()
+            .returning(Notification.id)
+        )
+        if notification_id is not None:
+            await announce_notification(session, notification_id=notification_id, user_id=user_id)
+
+    async def schedule_reminder(
+        self, session: AsyncSession, *, lead_id: UUID, user_id: UUID, due_date: date | None
+    ) -> None:
+        if due_date is None:
+            await session.execute(delete(Reminder).where(Reminder.lead_id == lead_id))
+            return
+        values = {"user_id": user_id, "due_date": due_date}
+        await session.execute(
+            insert(Reminder)
+            .values(lead_id=lead_id, **values)
+            .on_conflict_do_update(index_elements=[Reminder.lead_id], set_=values)
+        )
+
+
+async def announce_notification(
+    session: AsyncSession, *, notification_id: UUID, user_id: UUID
+) -> None:
+    await publish_event(
+        session, LiveEventType.NOTIFICATION_PENDING, record_id=notification_id, user_ids=[user_id]
+    )
