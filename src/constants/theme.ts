@@ -32,7 +32,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const radii = { control: 8, card: 12, pointsCard: 18, sheet: 20, round: 999 } as const;
 
-export const sizes = { touchTarget: 48, control: 52 } as const;
+export const sizes = { touchTarget: 48, control: 52, header: 58 } as const;
 
 export const shadows = {
   card: "0 1px 4px rgba(0, 0, 0, 0.1)",

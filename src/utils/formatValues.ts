@@ -11,7 +11,7 @@ const PLATE_PATTERNS = [
 ];
 
 /** Keeps the order of the groups and signs of `text` inside right-to-left text. */
-function embedLeftToRight(text: string): string {
+export function embedLeftToRight(text: string): string {
   return dir() === "rtl" ? `\u202A${text}\u202C` : text;
 }
 
