@@ -1,0 +1,33 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+import { type FieldValues, useFormState, type UseFormReturn } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { ConfirmSheet } from "../feedback/ConfirmSheet";
+
+interface Props<Values extends FieldValues, Output> {
+  form: UseFormReturn<Values, unknown, Output>;
+}
+
+/** Asks before leaving a changed form that keeps no draft. The submit handler may leave freely. */
+export function DiscardGuard<Values extends FieldValues, Output>({
+  form,
+}: Props<Values, Output>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(isDirty && !isSubmitting, ({ data }) => setPendingAction(data.action));
+
+  return (
+    <ConfirmSheet
+      isOpen={pendingAction !== null}
+      onClose={() => setPendingAction(null)}
+      title={t("common.discardTitle")}
+      message={t("common.discardMessage")}
+      confirmLabel={t("common.discard")}
+      onConfirm={() => pendingAction && navigation.dispatch(pendingAction)}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import { useCallback } from "react";
+import { toast } from "sonner-native";
+
+import { useServices } from "./useServices";
+
+/** Returns a function that confirms a finished action with a toast and a light haptic. */
+export function useShowSuccess(): (message: string) => void {
+  const { device } = useServices();
+  return useCallback(
+    (message) => {
+      device.playSuccessHaptic();
+      toast.success(message);
+    },
+    [device],
+  );
+}
