@@ -1,0 +1,51 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { SupportContactCard } from "../../components/account/SupportContactCard";
+import { ActionBar } from "../../components/common/ActionBar";
+import { Button } from "../../components/common/Button";
+import { IconButton } from "../../components/common/IconButton";
+import { Screen } from "../../components/common/Screen";
+import { ScreenScrollView } from "../../components/common/ScreenScrollView";
+import { Wordmark } from "../../components/common/Wordmark";
+import { EmptyState } from "../../components/feedback/EmptyState";
+import type { RootScreenProps } from "../../navigation/types";
+import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { selectSupportContact } from "../../store/sessionSlice";
+import { signOut } from "../../store/sessionThunks";
+
+export function AccountDisabledScreen({
+  navigation,
+}: RootScreenProps<"AccountDisabled">): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const supportContact = useAppSelector(selectSupportContact);
+  return (
+    <Screen
+      title={<Wordmark />}
+      headerEnd={
+        <IconButton
+          icon="language"
+          label={t("language.title")}
+          onPress={() => navigation.navigate("ChangeLanguage")}
+        />
+      }
+    >
+      <ScreenScrollView>
+        <EmptyState
+          icon="lock-closed-outline"
+          title={t("accountDisabled.title")}
+          message={t("accountDisabled.message")}
+        />
+        {supportContact ? <SupportContactCard contact={supportContact} /> : null}
+      </ScreenScrollView>
+      <ActionBar>
+        <Button
+          label={t("accountDisabled.backToSignIn")}
+          variant="outlined"
+          onPress={() => dispatch(signOut())}
+        />
+      </ActionBar>
+    </Screen>
+  );
+}
