@@ -1,5 +1,18 @@
 import { baseApi as api } from "./baseApi";
-export const addTagTypes = ["health", "auth", "media", "leads"] as const;
+export const addTagTypes = [
+  "health",
+  "auth",
+  "account",
+  "media",
+  "leads",
+  "notifications",
+  "liveUpdates",
+  "registrations",
+  "users",
+  "territories",
+  "dealerMappings",
+  "auditLog",
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -40,6 +53,39 @@ const injectedRtkApi = api
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
         query: () => ({ url: `/auth/sign-out`, method: "POST" }),
         invalidatesTags: ["auth"],
+      }),
+      getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ["account"],
+      }),
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
+        query: () => ({ url: `/me`, method: "DELETE" }),
+        invalidatesTags: ["account"],
+      }),
+      updateAccount: build.mutation<
+        UpdateAccountApiResponse,
+        UpdateAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "PATCH",
+          body: queryArg.accountChanges,
+        }),
+        invalidatesTags: ["account"],
+      }),
+      getSupport: build.query<GetSupportApiResponse, GetSupportApiArg>({
+        query: () => ({ url: `/support` }),
+        providesTags: ["account"],
+      }),
+      getPrivacyPage: build.query<
+        GetPrivacyPageApiResponse,
+        GetPrivacyPageApiArg
+      >({
+        query: () => ({ url: `/privacy` }),
+        providesTags: ["account"],
       }),
       uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
         query: (queryArg) => ({
@@ -164,6 +210,262 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["leads"],
       }),
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            isAcknowledged: queryArg.isAcknowledged,
+          },
+        }),
+        providesTags: ["notifications"],
+      }),
+      acknowledgeNotifications: build.mutation<
+        AcknowledgeNotificationsApiResponse,
+        AcknowledgeNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/acknowledgements`,
+          method: "POST",
+          body: queryArg.acknowledgementInput,
+        }),
+        invalidatesTags: ["notifications"],
+      }),
+      markNotificationsRead: build.mutation<
+        MarkNotificationsReadApiResponse,
+        MarkNotificationsReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/reads`,
+          method: "POST",
+          body: queryArg.readInput,
+        }),
+        invalidatesTags: ["notifications"],
+      }),
+      registerDevice: build.mutation<
+        RegisterDeviceApiResponse,
+        RegisterDeviceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/devices`,
+          method: "POST",
+          body: queryArg.deviceInput,
+        }),
+        invalidatesTags: ["notifications"],
+      }),
+      listReminders: build.query<ListRemindersApiResponse, ListRemindersApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reminders`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["notifications"],
+        },
+      ),
+      connectLiveUpdates: build.query<
+        ConnectLiveUpdatesApiResponse,
+        ConnectLiveUpdatesApiArg
+      >({
+        query: () => ({ url: `/live` }),
+        providesTags: ["liveUpdates"],
+      }),
+      submitRegistration: build.mutation<
+        SubmitRegistrationApiResponse,
+        SubmitRegistrationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/registrations`,
+          method: "POST",
+          body: queryArg.registrationInput,
+        }),
+        invalidatesTags: ["registrations"],
+      }),
+      resubmitRegistration: build.mutation<
+        ResubmitRegistrationApiResponse,
+        ResubmitRegistrationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/registrations/me`,
+          method: "PUT",
+          body: queryArg.registrationInput,
+        }),
+        invalidatesTags: ["registrations"],
+      }),
+      listRegistrations: build.query<
+        ListRegistrationsApiResponse,
+        ListRegistrationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/registrations`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            search: queryArg.search,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["registrations"],
+      }),
+      getRegistration: build.query<
+        GetRegistrationApiResponse,
+        GetRegistrationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/registrations/${queryArg.registrationId}`,
+        }),
+        providesTags: ["registrations"],
+      }),
+      reviewRegistration: build.mutation<
+        ReviewRegistrationApiResponse,
+        ReviewRegistrationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/registrations/${queryArg.registrationId}/review`,
+          method: "POST",
+          body: queryArg.registrationReviewInput,
+        }),
+        invalidatesTags: ["registrations"],
+      }),
+      listUsers: build.query<ListUsersApiResponse, ListUsersApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/users`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            search: queryArg.search,
+            role: queryArg.role,
+            status: queryArg.status,
+            territoryId: queryArg.territoryId,
+          },
+        }),
+        providesTags: ["users"],
+      }),
+      createUser: build.mutation<CreateUserApiResponse, CreateUserApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/users`,
+          method: "POST",
+          body: queryArg.userInput,
+        }),
+        invalidatesTags: ["users"],
+      }),
+      getUser: build.query<GetUserApiResponse, GetUserApiArg>({
+        query: (queryArg) => ({ url: `/admin/users/${queryArg.userId}` }),
+        providesTags: ["users"],
+      }),
+      updateUser: build.mutation<UpdateUserApiResponse, UpdateUserApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/users/${queryArg.userId}`,
+          method: "PATCH",
+          body: queryArg.userChanges,
+        }),
+        invalidatesTags: ["users"],
+      }),
+      listTerritories: build.query<
+        ListTerritoriesApiResponse,
+        ListTerritoriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/territories`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["territories"],
+      }),
+      createTerritory: build.mutation<
+        CreateTerritoryApiResponse,
+        CreateTerritoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/territories`,
+          method: "POST",
+          body: queryArg.territoryInput,
+        }),
+        invalidatesTags: ["territories"],
+      }),
+      getTerritory: build.query<GetTerritoryApiResponse, GetTerritoryApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/territories/${queryArg.territoryId}`,
+        }),
+        providesTags: ["territories"],
+      }),
+      updateTerritory: build.mutation<
+        UpdateTerritoryApiResponse,
+        UpdateTerritoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/territories/${queryArg.territoryId}`,
+          method: "PATCH",
+          body: queryArg.territoryChanges,
+        }),
+        invalidatesTags: ["territories"],
+      }),
+      getSetupStatus: build.query<
+        GetSetupStatusApiResponse,
+        GetSetupStatusApiArg
+      >({
+        query: () => ({ url: `/admin/setup` }),
+        providesTags: ["territories"],
+      }),
+      listDealerMappings: build.query<
+        ListDealerMappingsApiResponse,
+        ListDealerMappingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/dealer-mappings`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            teamLeaderId: queryArg.teamLeaderId,
+            dealerId: queryArg.dealerId,
+            active: queryArg.active,
+          },
+        }),
+        providesTags: ["dealerMappings"],
+      }),
+      createDealerMapping: build.mutation<
+        CreateDealerMappingApiResponse,
+        CreateDealerMappingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/dealer-mappings`,
+          method: "POST",
+          body: queryArg.dealerMappingInput,
+        }),
+        invalidatesTags: ["dealerMappings"],
+      }),
+      updateDealerMapping: build.mutation<
+        UpdateDealerMappingApiResponse,
+        UpdateDealerMappingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/dealer-mappings/${queryArg.mappingId}`,
+          method: "PATCH",
+          body: queryArg.dealerMappingChanges,
+        }),
+        invalidatesTags: ["dealerMappings"],
+      }),
+      listAuditLog: build.query<ListAuditLogApiResponse, ListAuditLogApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/audit-log`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            userId: queryArg.userId,
+            territoryId: queryArg.territoryId,
+          },
+        }),
+        providesTags: ["auditLog"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -187,6 +489,21 @@ export type RenewTokenApiResponse =
 export type RenewTokenApiArg = void;
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type GetAccountApiResponse =
+  /** status 200 Successful Response */ Account;
+export type GetAccountApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
+export type UpdateAccountApiResponse =
+  /** status 200 Successful Response */ Account;
+export type UpdateAccountApiArg = {
+  accountChanges: AccountChanges;
+};
+export type GetSupportApiResponse =
+  /** status 200 Successful Response */ Support;
+export type GetSupportApiArg = void;
+export type GetPrivacyPageApiResponse = unknown;
+export type GetPrivacyPageApiArg = void;
 export type UploadMediaApiResponse =
   /** status 201 Successful Response */ UploadResult;
 export type UploadMediaApiArg = {
@@ -267,6 +584,143 @@ export type CreateFollowUpApiResponse =
 export type CreateFollowUpApiArg = {
   leadId: string;
   followUpInput: FollowUpInput;
+};
+export type ListNotificationsApiResponse =
+  /** status 200 Successful Response */ NotificationPage;
+export type ListNotificationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  isAcknowledged?: boolean | null;
+};
+export type AcknowledgeNotificationsApiResponse = unknown;
+export type AcknowledgeNotificationsApiArg = {
+  acknowledgementInput: AcknowledgementInput;
+};
+export type MarkNotificationsReadApiResponse = unknown;
+export type MarkNotificationsReadApiArg = {
+  readInput: ReadInput;
+};
+export type RegisterDeviceApiResponse = unknown;
+export type RegisterDeviceApiArg = {
+  deviceInput: DeviceInput;
+};
+export type ListRemindersApiResponse =
+  /** status 200 Successful Response */ PageReminderItem;
+export type ListRemindersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ConnectLiveUpdatesApiResponse =
+  /** status 200 Successful Response */ unknown;
+export type ConnectLiveUpdatesApiArg = void;
+export type SubmitRegistrationApiResponse =
+  /** status 201 Successful Response */ SignInResult;
+export type SubmitRegistrationApiArg = {
+  registrationInput: RegistrationInput;
+};
+export type ResubmitRegistrationApiResponse =
+  /** status 200 Successful Response */ Account;
+export type ResubmitRegistrationApiArg = {
+  registrationInput: RegistrationInput;
+};
+export type ListRegistrationsApiResponse =
+  /** status 200 Successful Response */ PageRegistration;
+export type ListRegistrationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  search?: string | null;
+  status?: UserStatus;
+};
+export type GetRegistrationApiResponse =
+  /** status 200 Successful Response */ Registration;
+export type GetRegistrationApiArg = {
+  registrationId: string;
+};
+export type ReviewRegistrationApiResponse =
+  /** status 200 Successful Response */ Registration;
+export type ReviewRegistrationApiArg = {
+  registrationId: string;
+  registrationReviewInput: RegistrationReviewInput;
+};
+export type ListUsersApiResponse =
+  /** status 200 Successful Response */ PageUserSummary;
+export type ListUsersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  search?: string | null;
+  role?: Role | null;
+  status?: UserStatus | null;
+  territoryId?: string | null;
+};
+export type CreateUserApiResponse =
+  /** status 201 Successful Response */ UserDetail;
+export type CreateUserApiArg = {
+  userInput: UserInput;
+};
+export type GetUserApiResponse =
+  /** status 200 Successful Response */ UserDetail;
+export type GetUserApiArg = {
+  userId: string;
+};
+export type UpdateUserApiResponse =
+  /** status 200 Successful Response */ UserDetail;
+export type UpdateUserApiArg = {
+  userId: string;
+  userChanges: UserChanges;
+};
+export type ListTerritoriesApiResponse =
+  /** status 200 Successful Response */ PageTerritoryDetail;
+export type ListTerritoriesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  search?: string | null;
+};
+export type CreateTerritoryApiResponse =
+  /** status 201 Successful Response */ TerritoryDetail;
+export type CreateTerritoryApiArg = {
+  territoryInput: TerritoryInput;
+};
+export type GetTerritoryApiResponse =
+  /** status 200 Successful Response */ TerritoryDetail;
+export type GetTerritoryApiArg = {
+  territoryId: string;
+};
+export type UpdateTerritoryApiResponse =
+  /** status 200 Successful Response */ TerritoryDetail;
+export type UpdateTerritoryApiArg = {
+  territoryId: string;
+  territoryChanges: TerritoryChanges;
+};
+export type GetSetupStatusApiResponse =
+  /** status 200 Successful Response */ SetupStatus;
+export type GetSetupStatusApiArg = void;
+export type ListDealerMappingsApiResponse =
+  /** status 200 Successful Response */ PageDealerMappingDetail;
+export type ListDealerMappingsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  teamLeaderId?: string | null;
+  dealerId?: string | null;
+  active?: boolean | null;
+};
+export type CreateDealerMappingApiResponse =
+  /** status 201 Successful Response */ DealerMappingDetail;
+export type CreateDealerMappingApiArg = {
+  dealerMappingInput: DealerMappingInput;
+};
+export type UpdateDealerMappingApiResponse =
+  /** status 200 Successful Response */ DealerMappingDetail;
+export type UpdateDealerMappingApiArg = {
+  mappingId: string;
+  dealerMappingChanges: DealerMappingChanges;
+};
+export type ListAuditLogApiResponse =
+  /** status 200 Successful Response */ PageAuditLogEntry;
+export type ListAuditLogApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  userId?: string | null;
+  territoryId?: string | null;
 };
 export type Health = {
   status: "ok";
@@ -367,6 +821,69 @@ export type OtpVerification = {
 };
 export type RenewedToken = {
   token: string;
+};
+export type UserStatus = "pending" | "active" | "rejected" | "inactive";
+export type LanguageCode =
+  | "en"
+  | "hi"
+  | "bn"
+  | "mr"
+  | "te"
+  | "ta"
+  | "gu"
+  | "ur"
+  | "kn"
+  | "or"
+  | "ml"
+  | "pa"
+  | "as"
+  | "mai"
+  | "ne";
+export type AccountTerritory = {
+  id: string;
+  name: string;
+  pointsPerTyre: number;
+};
+export type AccountTeamLeader = {
+  id: string;
+  name: string;
+  phone: string;
+};
+export type ShopDetail = {
+  id: string;
+  expertId: string;
+  shopName: string;
+  ownerName: string;
+  address: string;
+  pincode: string;
+  secondaryPhone: string | null;
+  lat: number;
+  lng: number;
+  locationAccuracyM: number | null;
+  isLocationManual: boolean;
+  photoUrl: string;
+  rejectionReason: string | null;
+  submittedAt: string;
+};
+export type Account = {
+  id: string;
+  phone: string;
+  name: string;
+  role: Role;
+  status: UserStatus;
+  languageCode: LanguageCode;
+  territoryId: string | null;
+  teamLeaderId: string | null;
+  createdAt: string;
+  territory: AccountTerritory | null;
+  teamLeader: AccountTeamLeader | null;
+  shop: ShopDetail | null;
+};
+export type AccountChanges = {
+  languageCode: LanguageCode;
+};
+export type Support = {
+  supportContact: string;
 };
 export type UploadResult = {
   url: string;
@@ -561,6 +1078,268 @@ export type FollowUpInput = {
   note: string;
   nextDate?: string | null;
 };
+export type NotificationType =
+  | "registration_approved"
+  | "registration_rejected"
+  | "lead_allotted"
+  | "sale_submitted"
+  | "sale_approved"
+  | "sale_rejected"
+  | "points_reversed"
+  | "follow_up_due";
+export type NotificationParams = {
+  customerName: string | null;
+  points: number | null;
+  reason: string | null;
+  dueDate: string | null;
+};
+export type NotificationItem = {
+  id: string;
+  type: NotificationType;
+  params: NotificationParams;
+  leadId: string | null;
+  saleId: string | null;
+  createdAt: string;
+  readAt: string | null;
+};
+export type NotificationPage = {
+  items: NotificationItem[];
+  nextCursor: string | null;
+  unreadCount: number;
+};
+export type AcknowledgementInput = {
+  ids: string[];
+};
+export type ReadInput = {
+  /** Null selects every notification. */
+  ids?: string[] | null;
+};
+export type DeviceInput = {
+  pushToken: string;
+  platform: string;
+};
+export type ReminderItem = {
+  leadId: string;
+  dueDate: string;
+  customerName: string;
+};
+export type PageReminderItem = {
+  items: ReminderItem[];
+  nextCursor: string | null;
+};
+export type LiveEventType =
+  | "ready"
+  | "heartbeat"
+  | "resync"
+  | "lead_changed"
+  | "lead_removed"
+  | "sale_changed"
+  | "notification_pending"
+  | "account_changed"
+  | "registration_changed"
+  | "user_changed"
+  | "territory_changed"
+  | "dealer_mapping_changed";
+export type LiveEvent = {
+  type: LiveEventType;
+  ids: string[];
+};
+export type RegistrationInput = {
+  shopName: string;
+  ownerName: string;
+  address: string;
+  pincode: string;
+  secondaryPhone?: string | null;
+  lat: number;
+  lng: number;
+  locationAccuracyM?: number | null;
+  /** The user placed the pin. Implied by a missing accuracy. */
+  isLocationManual?: boolean;
+  photoUrl: string;
+  languageCode?: LanguageCode | null;
+};
+export type Registration = {
+  id: string;
+  expertId: string;
+  shopName: string;
+  ownerName: string;
+  address: string;
+  pincode: string;
+  secondaryPhone: string | null;
+  lat: number;
+  lng: number;
+  locationAccuracyM: number | null;
+  isLocationManual: boolean;
+  photoUrl: string;
+  rejectionReason: string | null;
+  submittedAt: string;
+  phone: string;
+  status: UserStatus;
+};
+export type PageRegistration = {
+  items: Registration[];
+  nextCursor: string | null;
+};
+export type RegistrationDecision = "approve" | "reject";
+export type RegistrationReviewInput = {
+  decision: RegistrationDecision;
+  /** Required to reject. */
+  reason?: string | null;
+  /** Required to approve. */
+  territoryId?: string | null;
+  /** Required to approve. */
+  teamLeaderId?: string | null;
+};
+export type UserSummary = {
+  id: string;
+  phone: string;
+  name: string;
+  role: Role;
+  status: UserStatus;
+  languageCode: LanguageCode;
+  territoryId: string | null;
+  teamLeaderId: string | null;
+  createdAt: string;
+  territoryName: string | null;
+  teamLeaderName: string | null;
+  shopName: string | null;
+  /** A team leader's experts, former ones included. Above 0, deactivating the leader or changing their role needs a successor. */
+  expertCount: number;
+  /** Active mappings of a team leader or dealer. */
+  mappingCount: number;
+};
+export type PageUserSummary = {
+  items: UserSummary[];
+  nextCursor: string | null;
+};
+export type UserDetail = {
+  id: string;
+  phone: string;
+  name: string;
+  role: Role;
+  status: UserStatus;
+  languageCode: LanguageCode;
+  territoryId: string | null;
+  teamLeaderId: string | null;
+  createdAt: string;
+  territoryName: string | null;
+  teamLeaderName: string | null;
+  shopName: string | null;
+  /** A team leader's experts, former ones included. Above 0, deactivating the leader or changing their role needs a successor. */
+  expertCount: number;
+  /** Active mappings of a team leader or dealer. */
+  mappingCount: number;
+  shop: ShopDetail | null;
+  /** Open leads in the user's scope; 0 for an admin. */
+  openLeadCount: number;
+  /** Pending sales in scope; 0 for an admin. */
+  pendingSaleCount: number;
+  /** Territories with this default dealer. */
+  defaultTerritoryCount: number;
+  isLastAdmin: boolean;
+};
+export type UserInput = {
+  phone: string;
+  name: string;
+  role: Role;
+  languageCode?: LanguageCode;
+  /** Required for an expert. */
+  territoryId?: string | null;
+  /** For an expert only; required. */
+  teamLeaderId?: string | null;
+};
+export type UserChanges = {
+  phone?: string | null;
+  name?: string | null;
+  role?: Role | null;
+  /** Active or inactive. */
+  status?: UserStatus | null;
+  territoryId?: string | null;
+  teamLeaderId?: string | null;
+  /** Takes over a team leader's experts, mappings and reviews. */
+  successorId?: string | null;
+};
+export type UnmappedTeamLeader = {
+  id: string;
+  name: string;
+};
+export type TerritoryDetail = {
+  id: string;
+  name: string;
+  pointsPerTyre: number;
+  defaultDealerId: string | null;
+  defaultDealerName: string | null;
+  /** Team leaders of the territory or its experts who have no mapping to the default dealer. */
+  unmappedTeamLeaders: UnmappedTeamLeader[];
+};
+export type PageTerritoryDetail = {
+  items: TerritoryDetail[];
+  nextCursor: string | null;
+};
+export type TerritoryInput = {
+  name: string;
+  pointsPerTyre: number;
+  defaultDealerId?: string | null;
+};
+export type TerritoryChanges = {
+  name?: string | null;
+  pointsPerTyre?: number | null;
+  defaultDealerId?: string | null;
+};
+export type SetupStatus = {
+  hasTerritory: boolean;
+  hasTeamLeader: boolean;
+  hasDealer: boolean;
+  hasDealerMapping: boolean;
+  hasDefaultDealer: boolean;
+};
+export type DealerMappingDetail = {
+  id: string;
+  dealerId: string;
+  teamLeaderId: string;
+  active: boolean;
+  dealerName: string;
+  dealerPhone: string;
+  dealerTerritoryName: string | null;
+  teamLeaderName: string;
+};
+export type PageDealerMappingDetail = {
+  items: DealerMappingDetail[];
+  nextCursor: string | null;
+};
+export type DealerMappingInput = {
+  dealerId: string;
+  teamLeaderId: string;
+};
+export type DealerMappingChanges = {
+  active: boolean;
+};
+export type AuditEventType =
+  | "role_changed"
+  | "status_changed"
+  | "phone_changed"
+  | "team_leader_changed"
+  | "territory_changed"
+  | "dealer_mapping_changed"
+  | "default_dealer_changed"
+  | "points_rate_changed";
+export type AuditLogEntry = {
+  id: string;
+  type: AuditEventType;
+  actorId: string | null;
+  /** Null for a change made from the command line. */
+  actorName: string | null;
+  userId: string | null;
+  territoryId: string | null;
+  subjectName: string;
+  oldValue: string | null;
+  newValue: string | null;
+  createdAt: string;
+};
+export type PageAuditLogEntry = {
+  items: AuditLogEntry[];
+  nextCursor: string | null;
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -569,6 +1348,14 @@ export const {
   useVerifyOtpMutation,
   useRenewTokenMutation,
   useSignOutMutation,
+  useGetAccountQuery,
+  useLazyGetAccountQuery,
+  useDeleteAccountMutation,
+  useUpdateAccountMutation,
+  useGetSupportQuery,
+  useLazyGetSupportQuery,
+  useGetPrivacyPageQuery,
+  useLazyGetPrivacyPageQuery,
   useUploadMediaMutation,
   useDownloadMediaQuery,
   useLazyDownloadMediaQuery,
@@ -587,4 +1374,40 @@ export const {
   useCloseLeadMutation,
   useReopenLeadMutation,
   useCreateFollowUpMutation,
+  useListNotificationsQuery,
+  useLazyListNotificationsQuery,
+  useAcknowledgeNotificationsMutation,
+  useMarkNotificationsReadMutation,
+  useRegisterDeviceMutation,
+  useListRemindersQuery,
+  useLazyListRemindersQuery,
+  useConnectLiveUpdatesQuery,
+  useLazyConnectLiveUpdatesQuery,
+  useSubmitRegistrationMutation,
+  useResubmitRegistrationMutation,
+  useListRegistrationsQuery,
+  useLazyListRegistrationsQuery,
+  useGetRegistrationQuery,
+  useLazyGetRegistrationQuery,
+  useReviewRegistrationMutation,
+  useListUsersQuery,
+  useLazyListUsersQuery,
+  useCreateUserMutation,
+  useGetUserQuery,
+  useLazyGetUserQuery,
+  useUpdateUserMutation,
+  useListTerritoriesQuery,
+  useLazyListTerritoriesQuery,
+  useCreateTerritoryMutation,
+  useGetTerritoryQuery,
+  useLazyGetTerritoryQuery,
+  useUpdateTerritoryMutation,
+  useGetSetupStatusQuery,
+  useLazyGetSetupStatusQuery,
+  useListDealerMappingsQuery,
+  useLazyListDealerMappingsQuery,
+  useCreateDealerMappingMutation,
+  useUpdateDealerMappingMutation,
+  useListAuditLogQuery,
+  useLazyListAuditLogQuery,
 } = injectedRtkApi;

@@ -48,6 +48,13 @@ def normalize_required_text(text: str, *, max_length: int) -> str:
     return normalized
 
 
+def reject_null(value: object) -> object:
+    """Validate a field that a partial update may omit but cannot clear."""
+    if value is None:
+        raise ApiError(ErrorCode.REQUIRED)
+    return value
+
+
 def check_supported_year(day: date) -> date:
     if day.year not in SUPPORTED_YEARS:
         raise ApiError(ErrorCode.INVALID_DATE)

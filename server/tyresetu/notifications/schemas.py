@@ -56,7 +56,3 @@ class ReminderItem(Schema):
     lead_id: UUID
     due_date: date
     customer_name: str
-
-
-class ReminderPage(Page[ReminderItem]):
-    pass
