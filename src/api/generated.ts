@@ -5,8 +5,13 @@ export const addTagTypes = [
   "account",
   "media",
   "leads",
+  "dashboard",
+  "sales",
+  "points",
   "notifications",
   "liveUpdates",
+  "team",
+  "reports",
   "registrations",
   "users",
   "territories",
@@ -210,6 +215,69 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["leads"],
       }),
+      getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
+        query: () => ({ url: `/dashboard` }),
+        providesTags: ["dashboard"],
+      }),
+      listSales: build.query<ListSalesApiResponse, ListSalesApiArg>({
+        query: (queryArg) => ({
+          url: `/sales`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            status: queryArg.status,
+            sort: queryArg.sort,
+          },
+        }),
+        providesTags: ["sales"],
+      }),
+      createSale: build.mutation<CreateSaleApiResponse, CreateSaleApiArg>({
+        query: (queryArg) => ({
+          url: `/sales`,
+          method: "POST",
+          body: queryArg.saleInput,
+        }),
+        invalidatesTags: ["sales"],
+      }),
+      checkSerial: build.query<CheckSerialApiResponse, CheckSerialApiArg>({
+        query: (queryArg) => ({
+          url: `/sales/serial-check`,
+          params: {
+            serial: queryArg.serial,
+          },
+        }),
+        providesTags: ["sales"],
+      }),
+      getSale: build.query<GetSaleApiResponse, GetSaleApiArg>({
+        query: (queryArg) => ({ url: `/sales/${queryArg.saleId}` }),
+        providesTags: ["sales"],
+      }),
+      reviewSale: build.mutation<ReviewSaleApiResponse, ReviewSaleApiArg>({
+        query: (queryArg) => ({
+          url: `/sales/${queryArg.saleId}/review`,
+          method: "POST",
+          body: queryArg.saleReviewInput,
+        }),
+        invalidatesTags: ["sales"],
+      }),
+      reverseSale: build.mutation<ReverseSaleApiResponse, ReverseSaleApiArg>({
+        query: (queryArg) => ({
+          url: `/sales/${queryArg.saleId}/reversal`,
+          method: "POST",
+          body: queryArg.reversalInput,
+        }),
+        invalidatesTags: ["sales"],
+      }),
+      listPoints: build.query<ListPointsApiResponse, ListPointsApiArg>({
+        query: (queryArg) => ({
+          url: `/points`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["points"],
+      }),
       listNotifications: build.query<
         ListNotificationsApiResponse,
         ListNotificationsApiArg
@@ -275,6 +343,65 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/live` }),
         providesTags: ["liveUpdates"],
+      }),
+      listTeamExperts: build.query<
+        ListTeamExpertsApiResponse,
+        ListTeamExpertsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/team/experts`,
+          params: {
+            month: queryArg.month,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            sort: queryArg.sort,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["team"],
+      }),
+      getTeamExpert: build.query<GetTeamExpertApiResponse, GetTeamExpertApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/team/experts/${queryArg.expertId}`,
+            params: {
+              month: queryArg.month,
+            },
+          }),
+          providesTags: ["team"],
+        },
+      ),
+      listTeamDealers: build.query<
+        ListTeamDealersApiResponse,
+        ListTeamDealersApiArg
+      >({
+        query: () => ({ url: `/team/dealers` }),
+        providesTags: ["team"],
+      }),
+      getReport: build.query<GetReportApiResponse, GetReportApiArg>({
+        query: (queryArg) => ({
+          url: `/reports`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+            territory: queryArg.territory,
+            expert: queryArg.expert,
+            format: queryArg.format,
+          },
+        }),
+        providesTags: ["reports"],
+      }),
+      exportLedger: build.query<ExportLedgerApiResponse, ExportLedgerApiArg>({
+        query: (queryArg) => ({
+          url: `/reports/ledger`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+            territory: queryArg.territory,
+            expert: queryArg.expert,
+          },
+        }),
+        providesTags: ["reports"],
       }),
       submitRegistration: build.mutation<
         SubmitRegistrationApiResponse,
@@ -585,6 +712,50 @@ export type CreateFollowUpApiArg = {
   leadId: string;
   followUpInput: FollowUpInput;
 };
+export type GetDashboardApiResponse =
+  /** status 200 Successful Response */ Dashboard;
+export type GetDashboardApiArg = void;
+export type ListSalesApiResponse =
+  /** status 200 Successful Response */ PageSaleSummary;
+export type ListSalesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  status?: SaleStatus | null;
+  sort?: SortOrder;
+};
+export type CreateSaleApiResponse =
+  /** status 201 Successful Response */ SaleDetail;
+export type CreateSaleApiArg = {
+  saleInput: SaleInput;
+};
+export type CheckSerialApiResponse =
+  /** status 200 Successful Response */ SerialCheckResult;
+export type CheckSerialApiArg = {
+  serial: string;
+};
+export type GetSaleApiResponse =
+  /** status 200 Successful Response */ SaleDetail;
+export type GetSaleApiArg = {
+  saleId: string;
+};
+export type ReviewSaleApiResponse =
+  /** status 200 Successful Response */ SaleDetail;
+export type ReviewSaleApiArg = {
+  saleId: string;
+  saleReviewInput: SaleReviewInput;
+};
+export type ReverseSaleApiResponse =
+  /** status 200 Successful Response */ SaleDetail;
+export type ReverseSaleApiArg = {
+  saleId: string;
+  reversalInput: ReversalInput;
+};
+export type ListPointsApiResponse =
+  /** status 200 Successful Response */ LedgerPage;
+export type ListPointsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
 export type ListNotificationsApiResponse =
   /** status 200 Successful Response */ NotificationPage;
 export type ListNotificationsApiArg = {
@@ -613,6 +784,46 @@ export type ListRemindersApiArg = {
 export type ConnectLiveUpdatesApiResponse =
   /** status 200 Successful Response */ unknown;
 export type ConnectLiveUpdatesApiArg = void;
+export type ListTeamExpertsApiResponse =
+  /** status 200 Successful Response */ PageTeamExpert;
+export type ListTeamExpertsApiArg = {
+  /** YYYY-MM. Default: the current month. */
+  month?: string | null;
+  cursor?: string | null;
+  limit?: number;
+  sort?: TeamExpertSort;
+  search?: string | null;
+};
+export type GetTeamExpertApiResponse =
+  /** status 200 Successful Response */ TeamExpertDetail;
+export type GetTeamExpertApiArg = {
+  expertId: string;
+  /** YYYY-MM. Default: the current month. */
+  month?: string | null;
+};
+export type ListTeamDealersApiResponse =
+  /** status 200 Successful Response */ TeamDealerList;
+export type ListTeamDealersApiArg = void;
+export type GetReportApiResponse = /** status 200 Successful Response */ Report;
+export type GetReportApiArg = {
+  /** Default: the first day of the month of `to`. */
+  from?: string | null;
+  /** Inclusive. Default: today. */
+  to?: string | null;
+  territory?: string | null;
+  expert?: string | null;
+  format?: ReportFormat;
+};
+export type ExportLedgerApiResponse =
+  /** status 200 Successful Response */ string;
+export type ExportLedgerApiArg = {
+  /** Default: the first day of the month of `to`. */
+  from?: string | null;
+  /** Inclusive. Default: today. */
+  to?: string | null;
+  territory?: string | null;
+  expert?: string | null;
+};
 export type SubmitRegistrationApiResponse =
   /** status 201 Successful Response */ SignInResult;
 export type SubmitRegistrationApiArg = {
@@ -1078,6 +1289,200 @@ export type FollowUpInput = {
   note: string;
   nextDate?: string | null;
 };
+export type LeadCounts = {
+  open: number;
+  closed: number;
+  hot: number;
+  warm: number;
+  cold: number;
+  needsDealer: number;
+};
+export type FollowUpCounts = {
+  due: number;
+  overdue: number;
+};
+export type SaleCounts = {
+  pending: number;
+  approved: number;
+  rejected: number;
+};
+export type PointsSummary = {
+  balance: number;
+  monthPoints: number;
+  /** What pending sales would earn at current rates. */
+  pendingPoints: number;
+};
+export type Dashboard = {
+  leads: LeadCounts;
+  followUps: FollowUpCounts;
+  sales: SaleCounts;
+  points: PointsSummary;
+  /** For an admin. */
+  pendingRegistrationCount: number | null;
+};
+export type SaleSummary = {
+  id: string;
+  leadId: string;
+  expertId: string;
+  expertName: string;
+  recordedById: string;
+  recordedByName: string;
+  customerName: string;
+  regNumber: string;
+  vehicleType: VehicleType;
+  makeModel: string | null;
+  /** Null unless isLeadVisible. */
+  vehiclePhotoUrl: string | null;
+  /** False for a dealer after a reallotment. */
+  isLeadVisible: boolean;
+  isBrandTyre: boolean;
+  quantity: number;
+  amount: number;
+  invoiceNumber: string;
+  status: SaleStatus;
+  rejectReason: string | null;
+  /** Credited at approval; while pending, at the current rate. */
+  points: number;
+  pointsPerTyre: number;
+  isReversed: boolean;
+  createdAt: string;
+  reviewedAt: string | null;
+};
+export type PageSaleSummary = {
+  items: SaleSummary[];
+  nextCursor: string | null;
+};
+export type SaleTyre = {
+  serial: string | null;
+  photoUrls: string[];
+};
+export type SaleReversal = {
+  reason: string;
+  createdAt: string;
+};
+export type SaleAction = "review" | "reverse" | "resubmit";
+export type SaleWarningType =
+  | "duplicate_invoice_number"
+  | "duplicate_file"
+  | "serial_on_pending_sale"
+  | "vehicle_recently_won"
+  | "invoice_before_lead";
+export type SaleReference = {
+  id: string;
+  status: SaleStatus;
+  recordedByName: string;
+  createdAt: string;
+  reviewedAt: string | null;
+};
+export type SaleWarning = {
+  type: SaleWarningType;
+  serial: string | null;
+  /** Null outside the reviewer's scope. */
+  otherSale: SaleReference | null;
+};
+export type ReviewQueue = {
+  pendingCount: number;
+  /** From 1, oldest first. Null once reviewed. */
+  position: number | null;
+  nextSaleId: string | null;
+};
+export type SaleDetail = {
+  id: string;
+  leadId: string;
+  expertId: string;
+  expertName: string;
+  recordedById: string;
+  recordedByName: string;
+  customerName: string;
+  regNumber: string;
+  vehicleType: VehicleType;
+  makeModel: string | null;
+  /** Null unless isLeadVisible. */
+  vehiclePhotoUrl: string | null;
+  /** False for a dealer after a reallotment. */
+  isLeadVisible: boolean;
+  isBrandTyre: boolean;
+  quantity: number;
+  amount: number;
+  invoiceNumber: string;
+  status: SaleStatus;
+  rejectReason: string | null;
+  /** Credited at approval; while pending, at the current rate. */
+  points: number;
+  pointsPerTyre: number;
+  isReversed: boolean;
+  createdAt: string;
+  reviewedAt: string | null;
+  tyres: SaleTyre[];
+  invoiceDate: string;
+  invoiceFileUrl: string;
+  replacesSaleId: string | null;
+  reviewerId: string | null;
+  reviewerName: string | null;
+  reversal: SaleReversal | null;
+  allowedActions: SaleAction[];
+  /** For the reviewer; at most one of each type. */
+  warnings: SaleWarning[];
+  /** For a team leader. */
+  reviewQueue: ReviewQueue | null;
+};
+export type SaleTyreInput = {
+  serial?: string | null;
+  photoUrls?: string[];
+};
+export type SaleInput = {
+  id: string;
+  leadId: string;
+  isBrandTyre: boolean;
+  quantity: number;
+  tyres: SaleTyreInput[];
+  invoiceNumber: string;
+  invoiceDate: string;
+  amount: number;
+  invoiceFileUrl: string;
+  replacesSaleId?: string | null;
+};
+export type SerialCheckResult = {
+  isDuplicate: boolean;
+};
+export type SaleDecision = "approve" | "reject";
+export type SaleReviewInput = {
+  decision: SaleDecision;
+  reason?: string | null;
+};
+export type ReversalInput = {
+  reason: string;
+};
+export type PointsReason = "sale_approved" | "reversal";
+export type LedgerEntry = {
+  id: string;
+  expertId: string;
+  expertName: string;
+  saleId: string;
+  customerName: string;
+  quantity: number;
+  pointsPerTyre: number;
+  points: number;
+  reason: PointsReason;
+  reversalReason: string | null;
+  createdAt: string;
+  /** The month of createdAt in India, as YYYY-MM. */
+  month: string;
+};
+export type MonthTotal = {
+  month: string;
+  points: number;
+};
+export type LedgerPage = {
+  balance: number;
+  monthPoints: number;
+  /** What pending sales would earn at current rates. */
+  pendingPoints: number;
+  items: LedgerEntry[];
+  nextCursor: string | null;
+  /** The full total of each month in items. */
+  monthTotals: MonthTotal[];
+};
 export type NotificationType =
   | "registration_approved"
   | "registration_rejected"
@@ -1144,6 +1549,102 @@ export type LiveEvent = {
   type: LiveEventType;
   ids: string[];
 };
+export type TeamExpert = {
+  leadCount: number;
+  wonCount: number;
+  lostCount: number;
+  /** Null if no lead was closed. */
+  conversionPercent: number | null;
+  points: number;
+  id: string;
+  name: string;
+  shopName: string | null;
+  phone: string | null;
+  status: UserStatus;
+};
+export type PageTeamExpert = {
+  items: TeamExpert[];
+  nextCursor: string | null;
+};
+export type TeamExpertSort = "points" | "leads" | "conversion" | "name";
+export type TeamExpertDetail = {
+  leadCount: number;
+  wonCount: number;
+  lostCount: number;
+  /** Null if no lead was closed. */
+  conversionPercent: number | null;
+  points: number;
+  id: string;
+  name: string;
+  shopName: string | null;
+  phone: string | null;
+  status: UserStatus;
+  shopAddress: string | null;
+  shopPhotoUrl: string | null;
+  territoryName: string | null;
+  openLeadCount: number;
+  balance: number;
+};
+export type TeamDealer = {
+  id: string;
+  name: string;
+  phone: string;
+  /** Open leads of the caller's team only. */
+  openLeadCount: number;
+};
+export type TeamDealerList = {
+  items: TeamDealer[];
+};
+export type Metrics = {
+  leadCount: number;
+  wonCount: number;
+  lostCount: number;
+  /** Null if no lead was closed. */
+  conversionPercent: number | null;
+  points: number;
+};
+export type TrendInterval = "day" | "week" | "month";
+export type TrendBucket = {
+  leadCount: number;
+  wonCount: number;
+  lostCount: number;
+  /** Null if no lead was closed. */
+  conversionPercent: number | null;
+  points: number;
+  startDate: string;
+  endDate: string;
+};
+export type TerritoryMetrics = {
+  leadCount: number;
+  wonCount: number;
+  lostCount: number;
+  /** Null if no lead was closed. */
+  conversionPercent: number | null;
+  points: number;
+  id: string;
+  name: string;
+};
+export type ExpertMetrics = {
+  leadCount: number;
+  wonCount: number;
+  lostCount: number;
+  /** Null if no lead was closed. */
+  conversionPercent: number | null;
+  points: number;
+  id: string;
+  name: string;
+  shopName: string | null;
+};
+export type Report = {
+  totals: Metrics;
+  trendInterval: TrendInterval;
+  trend: TrendBucket[];
+  /** Those with activity, by lead count. */
+  territories: TerritoryMetrics[];
+  /** The 10 with the most points. */
+  topExperts: ExpertMetrics[];
+};
+export type ReportFormat = "json" | "csv";
 export type RegistrationInput = {
   shopName: string;
   ownerName: string;
@@ -1374,6 +1875,19 @@ export const {
   useCloseLeadMutation,
   useReopenLeadMutation,
   useCreateFollowUpMutation,
+  useGetDashboardQuery,
+  useLazyGetDashboardQuery,
+  useListSalesQuery,
+  useLazyListSalesQuery,
+  useCreateSaleMutation,
+  useCheckSerialQuery,
+  useLazyCheckSerialQuery,
+  useGetSaleQuery,
+  useLazyGetSaleQuery,
+  useReviewSaleMutation,
+  useReverseSaleMutation,
+  useListPointsQuery,
+  useLazyListPointsQuery,
   useListNotificationsQuery,
   useLazyListNotificationsQuery,
   useAcknowledgeNotificationsMutation,
@@ -1383,6 +1897,16 @@ export const {
   useLazyListRemindersQuery,
   useConnectLiveUpdatesQuery,
   useLazyConnectLiveUpdatesQuery,
+  useListTeamExpertsQuery,
+  useLazyListTeamExpertsQuery,
+  useGetTeamExpertQuery,
+  useLazyGetTeamExpertQuery,
+  useListTeamDealersQuery,
+  useLazyListTeamDealersQuery,
+  useGetReportQuery,
+  useLazyGetReportQuery,
+  useExportLedgerQuery,
+  useLazyExportLedgerQuery,
   useSubmitRegistrationMutation,
   useResubmitRegistrationMutation,
   useListRegistrationsQuery,

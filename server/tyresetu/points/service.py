@@ -1,0 +1,81 @@
+from datetime import date
+
+from sqlalchemy import ColumnElement, Select, and_, func, select
+
+from tyresetu.authorization.scopes import build_points_scope, build_sale_scope
+from tyresetu.context import ServiceContext
+from tyresetu.core.clock import get_india_date, get_month_bounds
+from tyresetu.core.pagination import PageQuery, fetch_page
+from tyresetu.leads.queries import select_user_name
+from tyresetu.models import Lead, PointsEntry, Sale, User
+from tyresetu.points.rules import IS_PENDING, POINTS_IF_APPROVED
+from tyresetu.points.schemas import LedgerEntry, LedgerPage, MonthTotal
+
+MONTH_FORMAT = "%Y-%m"
+
+SELECT_TOTAL = select(func.coalesce(func.sum(PointsEntry.points), 0))
+SELECT_PENDING_TOTAL = (
+    select(func.coalesce(func.sum(POINTS_IF_APPROVED), 0))
+    .join_from(Sale, Lead, Lead.id == Sale.lead_id)
+    .where(IS_PENDING)
+)
+SELECT_ENTRIES = (
+    select(
+        *(column for column in PointsEntry.__table__.c if column.name in LedgerEntry.model_fields),
+        select_user_name(PointsEntry.expert_id).label("expert_name"),
+        Sale.quantity,
+        Lead.customer_name,
+    )
+    .join_from(PointsEntry, Sale, Sale.id == PointsEntry.sale_id)
+    .join(Lead, Lead.id == Sale.lead_id)
+)
+
+
+def build_month_filter(day: date) -> ColumnElement[bool]:
+    start, end = get_month_bounds(day)
+    return and_(PointsEntry.created_at >= start, PointsEntry.created_at < end)
+
+
+def select_points_summary(user: User, today: date) -> Select[int, int, int]:
+    total = SELECT_TOTAL.where(build_points_scope(user))
+    return select(
+        total.label("balance"),
+        total.where(build_month_filter(today)).label("month_points"),
+        SELECT_PENDING_TOTAL.where(build_sale_scope(user)).label("pending_points"),
+    )
+
+
+async def get_ledger_page(context: ServiceContext, user: User, query: PageQuery) -> LedgerPage:
+    scope = build_points_scope(user)
+    rows, next_cursor = await fetch_page(
+        context.session,
+        SELECT_ENTRIES.where(scope),
+        query,
+        sort_key=(PointsEntry.created_at, PointsEntry.id),
+        descending=True,
+    )
+    entry_dates = [get_india_date(row.created_at) for row in rows]
+    dates_by_month = {day.strftime(MONTH_FORMAT): day for day in entry_dates}
+    result = await context.session.execute(
+        select_points_summary(user, context.today).add_columns(
+            *(
+                SELECT_TOTAL.where(scope, build_month_filter(day)).scalar_subquery()
+                for day in dates_by_month.values()
+            )
+        )
+    )
+    balance, month_points, pending_points, *month_totals = result.one()
+    return LedgerPage(
+        balance=balance,
+        month_points=month_points,
+        pending_points=pending_points,
+        items=[
+            LedgerEntry(**row._mapping, month=day.strftime(MONTH_FORMAT))
+            for row, day in zip(rows, entry_dates, strict=True)
+        ],
+        month_totals=[
+            MonthTotal(month=month, points=points)
+            for month, points in zip(dates_by_month, month_totals, strict=True)
+        ],
+        next_cursor=next_cursor,
+    )
