@@ -91,6 +91,11 @@ def session_factory(app):
 
 
 @pytest.fixture
+def connection_pool(session_factory):
+    return session_factory().bind.pool
+
+
+@pytest.fixture
 def fetch_all(session_factory):
     """Run a SELECT in a new transaction and return the values of its first column."""
 

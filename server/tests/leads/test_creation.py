@@ -13,11 +13,6 @@ from tyresetu.leads.tyre_layouts import FOUR_WHEEL_LAYOUT, TYRE_LAYOUTS
 from tyresetu.models import Notification
 
 
-@pytest.fixture
-def expert_client(create_client, team):
-    return create_client(team.expert)
-
-
 async def test_lead_is_allotted_to_the_default_dealer(expert_client, team):
     lead = read_json(await post_lead(expert_client))
 

@@ -60,5 +60,9 @@ async def post_lead(client, **overrides):
     return await client.post("/leads", json=build_lead_body(await upload_file(client), **overrides))
 
 
+async def get_lead(client, lead_id):
+    return read_json(await client.get(f"/leads/{lead_id}"))
+
+
 async def post_follow_up(client, lead_id, **overrides):
     return await client.post(f"/leads/{lead_id}/followups", json=build_follow_up_body(**overrides))

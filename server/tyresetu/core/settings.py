@@ -1,3 +1,4 @@
+import os
 from pathlib import Path
 from string import Formatter
 from typing import Literal, Self
@@ -77,6 +78,15 @@ class Settings(BaseSettings):
                 " generate it with `openssl rand -hex 32`"
             )
         return secret_key
+
+    @field_validator("media_directory")
+    @classmethod
+    def validate_media_directory(cls, directory: Path) -> Path:
+        directory = directory.absolute()
+        existing_path = next(filter(os.path.exists, [directory, *directory.parents]))
+        if not existing_path.is_dir() or not os.access(existing_path, os.W_OK):
+            raise ValueError("must be a directory that this process can create or write to")
+        return directory
 
     @field_validator("sms_recipient_template", "sms_subject_template", "sms_body_template")
     @classmethod
