@@ -1,4 +1,4 @@
-import type { FileStore } from "../../src/services/files";
+import { FILE_EXTENSIONS, type FileStore } from "../../src/services/files";
 import type { LocalFile, MimeType } from "../../src/types/attachment";
 
 export class FakeFileStore implements FileStore {
@@ -8,7 +8,7 @@ export class FakeFileStore implements FileStore {
 
   async persistFile(_temporaryUri: string, mimeType: MimeType): Promise<LocalFile> {
     this.persistedCount += 1;
-    const name = `file-${this.persistedCount}.${mimeType === "image/jpeg" ? "jpg" : "pdf"}`;
+    const name = `file-${this.persistedCount}.${FILE_EXTENSIONS[mimeType]}`;
     this.fileNames.add(name);
     return { name, mimeType };
   }

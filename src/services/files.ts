@@ -1,5 +1,10 @@
 import type { LocalFile, MimeType } from "../types/attachment";
 
+export const FILE_EXTENSIONS: Record<MimeType, string> = {
+  "image/jpeg": "jpg",
+  "application/pdf": "pdf",
+};
+
 /** Attachment files in the document directory, which the operating system never clears. */
 export interface FileStore {
   /** Moves the file at `temporaryUri` into the store under a new unique name. */

@@ -1,0 +1,23 @@
+import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from "expo-background-task";
+import * as TaskManager from "expo-task-manager";
+
+import type { BackgroundTask } from "../backgroundTask";
+
+const TASK_NAME = "background-sync";
+const MINIMUM_INTERVAL_MINUTES = 15;
+
+export const backgroundTask: BackgroundTask = {
+  defineTask(runTask) {
+    TaskManager.defineTask(TASK_NAME, () =>
+      runTask().then(
+        () => BackgroundTaskResult.Success,
+        () => BackgroundTaskResult.Failed,
+      ),
+    );
+  },
+
+  setEnabled: (isEnabled) =>
+    isEnabled
+      ? registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES })
+      : unregisterTaskAsync(TASK_NAME),
+};

@@ -1,0 +1,30 @@
+import * as Location from "expo-location";
+
+import type { LocationProvider } from "../location";
+import { createPermission } from "./permission";
+
+export const location: LocationProvider = {
+  permission: createPermission(
+    Location.getForegroundPermissionsAsync,
+    Location.requestForegroundPermissionsAsync,
+  ),
+
+  async enableServices() {
+    if (await Location.hasServicesEnabledAsync()) return true;
+    // Android shows a dialog and rejects when the user declines it. iOS resolves without effect.
+    return Location.enableNetworkProviderAsync().then(
+      Location.hasServicesEnabledAsync,
+      () => false,
+    );
+  },
+
+  async watchPosition(onFix, onError) {
+    const subscription = await Location.watchPositionAsync(
+      { accuracy: Location.Accuracy.Highest, timeInterval: 1000, distanceInterval: 0 },
+      ({ coords }) =>
+        onFix({ lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy }),
+      onError,
+    );
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,13 @@
+import { createPermission } from "./permission";
+
+it.each([
+  [{ status: "granted", granted: true, canAskAgain: true }, "granted"],
+  [{ status: "undetermined", granted: false, canAskAgain: true }, "undetermined"],
+  [{ status: "denied", granted: false, canAskAgain: true }, "denied"],
+  [{ status: "denied", granted: true, canAskAgain: true }, "denied"],
+  [{ status: "denied", granted: false, canAskAgain: false }, "blocked"],
+])("maps %j to %s", async (response, expectedStatus) => {
+  const permission = createPermission(jest.fn().mockResolvedValue(response), jest.fn());
+
+  expect(await permission.getStatus()).toBe(expectedStatus);
+});
