@@ -11,3 +11,9 @@ export interface Attachment {
   file: LocalFile | null;
   url: string | null;
 }
+
+export interface LabelledAttachment {
+  attachment: Attachment;
+  /** The translated caption, such as "Tyre 2". */
+  label: string;
+}
