@@ -1,0 +1,55 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { Metrics } from "../../api/generated";
+import { spacing } from "../../constants/theme";
+import { formatNumber, formatPercent } from "../../utils/formatValues";
+import { StatTile } from "../common/StatTile";
+import { WrapRow } from "../common/WrapRow";
+
+export function MetricTiles({ totals }: { totals: Metrics }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.rows}>
+      <WrapRow columnCount={3}>
+        <StatTile
+          value={formatNumber(totals.leadCount)}
+          label={t("common.leads")}
+          icon="list"
+          tone="neutral"
+        />
+        <StatTile
+          value={formatNumber(totals.wonCount)}
+          label={t("reports.won")}
+          icon="trophy"
+          tone="success"
+        />
+        <StatTile
+          value={formatNumber(totals.lostCount)}
+          label={t("reports.lost")}
+          icon="close-circle"
+          tone="neutral"
+        />
+      </WrapRow>
+      <WrapRow>
+        <StatTile
+          value={formatPercent(totals.conversionPercent)}
+          label={t("common.conversion")}
+          icon="trending-up"
+          tone="info"
+        />
+        <StatTile
+          value={formatNumber(totals.points)}
+          label={t("common.points")}
+          icon="star"
+          tone="warning"
+        />
+      </WrapRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { gap: spacing.sm },
+});
