@@ -8,25 +8,25 @@ import { formatNumber, formatPercent } from "../../utils/formatValues";
 import { StatTile } from "../common/StatTile";
 import { WrapRow } from "../common/WrapRow";
 
-export function MetricTiles({ totals }: { totals: Metrics }): ReactElement {
+export function MetricTiles({ metrics }: { metrics: Metrics }): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.rows}>
       <WrapRow columnCount={3}>
         <StatTile
-          value={formatNumber(totals.leadCount)}
+          value={formatNumber(metrics.leadCount)}
           label={t("common.leads")}
           icon="list"
           tone="neutral"
         />
         <StatTile
-          value={formatNumber(totals.wonCount)}
+          value={formatNumber(metrics.wonCount)}
           label={t("reports.won")}
           icon="trophy"
           tone="success"
         />
         <StatTile
-          value={formatNumber(totals.lostCount)}
+          value={formatNumber(metrics.lostCount)}
           label={t("reports.lost")}
           icon="close-circle"
           tone="neutral"
@@ -34,13 +34,13 @@ export function MetricTiles({ totals }: { totals: Metrics }): ReactElement {
       </WrapRow>
       <WrapRow>
         <StatTile
-          value={formatPercent(totals.conversionPercent)}
+          value={formatPercent(metrics.conversionPercent)}
           label={t("common.conversion")}
           icon="trending-up"
           tone="info"
         />
         <StatTile
-          value={formatNumber(totals.points)}
+          value={formatNumber(metrics.points)}
           label={t("common.points")}
           icon="star"
           tone="warning"
