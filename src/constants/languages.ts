@@ -1,4 +1,6 @@
-export const LANGUAGES = {
+import type { LanguageCode } from "../api/generated";
+
+export const LANGUAGES: Record<LanguageCode, { nativeName: string; englishName: string }> = {
   en: { nativeName: "English", englishName: "English" },
   hi: { nativeName: "हिन्दी", englishName: "Hindi" },
   bn: { nativeName: "বাংলা", englishName: "Bengali" },
@@ -14,8 +16,6 @@ export const LANGUAGES = {
   as: { nativeName: "অসমীয়া", englishName: "Assamese" },
   mai: { nativeName: "मैथिली", englishName: "Maithili" },
   ne: { nativeName: "नेपाली", englishName: "Nepali" },
-} as const;
-
-export type LanguageCode = keyof typeof LANGUAGES;
+};
 
 export const LANGUAGE_CODES = Object.keys(LANGUAGES) as LanguageCode[];

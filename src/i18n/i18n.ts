@@ -4,7 +4,8 @@ import "intl-pluralrules";
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
 
-import { type LanguageCode, LANGUAGES } from "../constants/languages";
+import type { LanguageCode } from "../api/generated";
+import { LANGUAGES } from "../constants/languages";
 import type { Device } from "../services/device";
 import { selectLanguageCode } from "../store/preferencesSlice";
 import { selectSessionPhase } from "../store/sessionSlice";

@@ -1,4 +1,4 @@
-import type { LanguageCode } from "../constants/languages";
+import type { LanguageCode } from "../api/generated";
 import english from "./locales/en";
 
 export function loadLocale(_languageCode: LanguageCode): object {

@@ -27,14 +27,14 @@ export interface TabDefinition {
   component: ComponentType;
   labelKey: Extract<ParseKeys, `tabs.${string}`>;
   icon: FilledIconName;
-  getBadgeCount?: (dashboard: Dashboard) => number;
+  getBadgeCount?: (dashboard: Dashboard) => number | null;
 }
 
 const leadsTab: TabDefinition = {
   component: LeadsScreen,
   labelKey: "tabs.leads",
   icon: "list",
-  getBadgeCount: (dashboard) => dashboard.dueFollowUpCount,
+  getBadgeCount: ({ followUps }) => followUps.due + followUps.overdue,
 };
 
 export const TABS: Record<TabName, TabDefinition> = {
@@ -45,14 +45,14 @@ export const TABS: Record<TabName, TabDefinition> = {
     component: HotLeadsScreen,
     labelKey: "tabs.hotLeads",
     icon: "flame",
-    getBadgeCount: (dashboard) => dashboard.unallottedLeadCount,
+    getBadgeCount: (dashboard) => dashboard.leads.needsDealer,
   },
   SalesTab: { component: SalesScreen, labelKey: "tabs.sales", icon: "receipt" },
   ApprovalsTab: {
     component: ApprovalsScreen,
     labelKey: "tabs.approvals",
     icon: "checkmark-done-circle",
-    getBadgeCount: (dashboard) => dashboard.pendingSaleCount,
+    getBadgeCount: (dashboard) => dashboard.sales.pending,
   },
   PointsTab: { component: PointsScreen, labelKey: "tabs.points", icon: "star" },
   ExpertsTab: { component: ExpertsScreen, labelKey: "tabs.experts", icon: "people" },

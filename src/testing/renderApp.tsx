@@ -3,9 +3,8 @@ import { toast } from "sonner-native";
 
 import { FakeApi } from "../../dev/api/FakeApi";
 import { createFakeServices } from "../../dev/fakes/createFakeServices";
-import type { Account } from "../api/generated";
+import type { Account, LanguageCode } from "../api/generated";
 import { App } from "../App";
-import type { LanguageCode } from "../constants/languages";
 import { subscribeToLanguage } from "../i18n/i18n";
 import { navigationRef } from "../navigation/navigationRef";
 import { createRuntime, type Runtime } from "../runtime";

@@ -13,6 +13,10 @@ import {
   type Timestamp,
 } from "./dates";
 
+function getYear(date: string): string {
+  return date.slice(0, 4);
+}
+
 function getMonthName(date: string, key: "dates.months" | "dates.shortMonths"): string {
   return t(key, { returnObjects: true })[Number(date.slice(5, 7)) - 1] ?? "";
 }
@@ -21,7 +25,7 @@ function getDateParts(date: string): { day: string; month: string; year: string 
   return {
     day: String(Number(date.slice(8, 10))),
     month: getMonthName(date, "dates.shortMonths"),
-    year: date.slice(0, 4),
+    year: getYear(date),
   };
 }
 
@@ -29,7 +33,7 @@ function getDateParts(date: string): { day: string; month: string; year: string 
 export function formatMonth(month: string): string {
   return t("dates.monthYear", {
     month: getMonthName(month, "dates.months"),
-    year: month.slice(0, 4),
+    year: getYear(month),
   });
 }
 
@@ -38,10 +42,14 @@ export function formatFullDate(date: string): string {
   return t("dates.dayMonthYear", getDateParts(date));
 }
 
+/** "8 Jan" */
+export function formatDayMonth(date: string): string {
+  return t("dates.dayMonth", getDateParts(date));
+}
+
 /** "8 Jan", with the year when it is not the current one. */
 export function formatDate(date: string): string {
-  const parts = getDateParts(date);
-  return getToday().startsWith(parts.year) ? t("dates.dayMonth", parts) : formatFullDate(date);
+  return getYear(date) === getYear(getToday()) ? formatDayMonth(date) : formatFullDate(date);
 }
 
 /** "Today", "Tomorrow", "Yesterday" or "8 Jan" */
@@ -56,9 +64,8 @@ export function formatRelativeDate(date: string): string {
 /** "1 Dec – 31 Dec" */
 export function formatDateRange({ from, to }: DateRange): string {
   if (from === to) return formatDate(to);
-  const parts = getDateParts(from);
-  const start = to.startsWith(parts.year) ? t("dates.dayMonth", parts) : formatFullDate(from);
-  return `${start} – ${formatDate(to)}`;
+  if (getYear(from) !== getYear(to)) return `${formatFullDate(from)} – ${formatFullDate(to)}`;
+  return `${formatDayMonth(from)} – ${formatDate(to)}`;
 }
 
 /** "Today, 9:12 am" or "6 Jan, 4:05 pm" */

@@ -8,7 +8,7 @@ const MAX_TREAD_MM = 80;
 
 /** Returns an Indian mobile number in E.164 form. */
 export function parsePhone(input: string): string | null {
-  const match = PHONE_PATTERN.exec(compactText(input).replace(/[().]/g, ""));
+  const match = PHONE_PATTERN.exec(compactText(input));
   return match && `+91${match[1]}`;
 }
 
@@ -18,7 +18,7 @@ export function parsePincode(input: string): string | null {
 }
 
 export function parseRegistrationNumber(input: string): string | null {
-  const registrationNumber = compactText(input).replace(/[./]/g, "");
+  const registrationNumber = compactText(input);
   return /^[A-Za-z0-9]{4,15}$/.test(registrationNumber) ? registrationNumber.toUpperCase() : null;
 }
 

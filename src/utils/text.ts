@@ -14,13 +14,13 @@ function convertDigit(digit: string): string {
 export function normalizeText(text: string): string {
   return text
     .normalize("NFKC")
-    .replace(/\p{Cf}/gu, "")
+    .replace(/\p{Cf}|[\uFE00-\uFE0F]/gu, "")
     .replace(/\p{Nd}/gu, convertDigit);
 }
 
-/** Normalises `text` and removes whitespace and dashes. */
+/** Normalises `text` and removes whitespace, dots, parentheses and dashes. */
 export function compactText(text: string): string {
-  return normalizeText(text).replace(/[\s\p{Pd}]/gu, "");
+  return normalizeText(text).replace(/[\s.()\-\u2010-\u2015\u2212]/g, "");
 }
 
 /** Returns the first letters of the first and last word of `name`. */

@@ -16,6 +16,7 @@ export interface MenuItem {
 
 interface Props extends SheetState {
   title: string;
+  subtitle?: string;
   items: MenuItem[];
 }
 

@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { LANGUAGE_CODES, type LanguageCode, LANGUAGES } from "../../constants/languages";
+import type { LanguageCode } from "../../api/generated";
+import { LANGUAGE_CODES, LANGUAGES } from "../../constants/languages";
 import { spacing } from "../../constants/theme";
 import { AppText } from "../common/AppText";
 import { Direction } from "../common/Direction";
