@@ -1,0 +1,1 @@
+"""Flat illustrations that the seed uploads instead of photographs."""
