@@ -1111,6 +1111,14 @@ export type TyreConditionCounts = {
 export type LeadCategory = "hot" | "warm" | "cold";
 export type LeadStatus =
   "open" | "allotted" | "in_progress" | "sale_submitted" | "won" | "lost";
+export type LeadAction =
+  | "add_follow_up"
+  | "record_sale"
+  | "allot"
+  | "change_category"
+  | "edit_details"
+  | "close_as_lost"
+  | "reopen";
 export type LeadSummary = {
   id: string;
   expertId: string;
@@ -1132,6 +1140,7 @@ export type LeadSummary = {
   createdAt: string;
   updatedAt: string;
   closedAt: string | null;
+  allowedActions: LeadAction[];
 };
 export type PageLeadSummary = {
   items: LeadSummary[];
@@ -1190,14 +1199,6 @@ export type LeadSale = {
   rejectReason: string | null;
   createdAt: string;
 };
-export type LeadAction =
-  | "add_follow_up"
-  | "record_sale"
-  | "allot"
-  | "change_category"
-  | "edit_details"
-  | "close_as_lost"
-  | "reopen";
 export type LeadDetail = {
   id: string;
   expertId: string;
@@ -1219,6 +1220,7 @@ export type LeadDetail = {
   createdAt: string;
   updatedAt: string;
   closedAt: string | null;
+  allowedActions: LeadAction[];
   expertPhone: string | null;
   dealerPhone: string | null;
   tyreConditions: TyreInspection[];
@@ -1228,7 +1230,6 @@ export type LeadDetail = {
   events: LeadEvent[];
   followUps: FollowUp[];
   sales: LeadSale[];
-  allowedActions: LeadAction[];
 };
 export type TyreInspectionInput = {
   position: string;

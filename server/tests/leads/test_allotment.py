@@ -83,6 +83,14 @@ async def test_previous_dealer_loses_the_lead_and_its_photo(
         assert_error(await dealer_client.get(path), 404, "not_found")
 
 
+async def test_previous_dealer_loses_the_notification_of_the_lead(
+    allot_lead, expert_client, dealer_client, new_dealer
+):
+    await allot_lead(read_json(await post_lead(expert_client))["id"], new_dealer)
+
+    assert read_json(await dealer_client.get("/notifications"))["items"] == []
+
+
 async def test_queued_entry_of_the_previous_dealer_is_refused_with_the_cause(
     allot_lead, expert_client, dealer_client, new_dealer
 ):

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import ColumnElement, delete, exists, select
 
 from tyresetu.context import ServiceContext
 from tyresetu.core.errors import ApiError, ErrorCode
@@ -11,6 +11,7 @@ from tyresetu.models import (
     DealerMapping,
     Lead,
     LeadEventType,
+    Notification,
     NotificationType,
     Role,
     User,
@@ -63,6 +64,11 @@ async def allot_lead(context: ServiceContext, user: User, lead_id: UUID, dealer_
     if mapped_dealer_id is None:
         raise ApiError(ErrorCode.DEALER_NOT_MAPPED, field="dealerId")
     previous_dealer_id = lead.dealer_id
-    if dealer_id != previous_dealer_id:
-        await assign_dealer(context, lead, dealer_id, actor=user)
-        await publish_lead_event(context.session, lead=lead, previous_dealer_id=previous_dealer_id)
+    if dealer_id == previous_dealer_id:
+        return
+    await assign_dealer(context, lead, dealer_id, actor=user)
+    # The previous dealer keeps only the notifications about their own sales.
+    await context.session.execute(
+        delete(Notification).filter_by(lead_id=lead.id, user_id=previous_dealer_id, sale_id=None)
+    )
+    await publish_lead_event(context.session, lead=lead, previous_dealer_id=previous_dealer_id)

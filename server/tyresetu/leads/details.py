@@ -11,7 +11,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tyresetu.authorization.scopes import build_lead_scope, build_sale_scope
 from tyresetu.context import ServiceContext
 from tyresetu.core.errors import ApiError, ErrorCode
-from tyresetu.leads.actions import list_allowed_actions
 from tyresetu.leads.queries import SELECT_SUMMARIES, build_summary_fields, select_user_name
 from tyresetu.leads.schemas import LeadDetail
 from tyresetu.models import FollowUp, Lead, LeadEvent, Sale, Territory, User
@@ -82,11 +81,10 @@ async def list_lead_details(
     return [
         LeadDetail.model_validate(
             {
-                **build_summary_fields(lead._mapping),
+                **build_summary_fields(user, lead._mapping),
                 "events": events[lead.id],
                 "follow_ups": follow_ups[lead.id],
                 "sales": sales[lead.id],
-                "allowed_actions": list_allowed_actions(user, lead.status),
             }
         )
         for lead in leads

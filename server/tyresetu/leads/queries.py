@@ -9,6 +9,7 @@ from tyresetu.authorization.scopes import build_lead_scope
 from tyresetu.context import ServiceContext
 from tyresetu.core.pagination import fetch_page
 from tyresetu.core.schemas import Page, SortOrder
+from tyresetu.leads.actions import list_allowed_actions
 from tyresetu.leads.filters import IS_OPEN, build_list_filters
 from tyresetu.leads.schemas import (
     DuplicateCheckInput,
@@ -38,13 +39,14 @@ SELECT_SUMMARIES = select(
 )
 
 
-def build_summary_fields(row: RowMapping) -> dict[str, Any]:
+def build_summary_fields(user: User, row: RowMapping) -> dict[str, Any]:
     """Add the derived fields of `LeadSummary` to a row of `SELECT_SUMMARIES`."""
     counts = Counter(tyre["condition"] for tyre in row["tyre_conditions"])
     return {
         **row,
         "tyre_condition_counts": {condition: counts[condition] for condition in TyreCondition},
         "vehicle_photo_url": build_media_url(row["vehicle_photo_id"]),
+        "allowed_actions": list_allowed_actions(user, row["status"]),
     }
 
 
@@ -59,7 +61,7 @@ async def list_leads(
         sort_key=(Lead.created_at, Lead.id),
         descending=query.sort == SortOrder.NEWEST,
     )
-    items = [LeadSummary(**build_summary_fields(row._mapping)) for row in rows]
+    items = [LeadSummary(**build_summary_fields(user, row._mapping)) for row in rows]
     return Page[LeadSummary](items=items, next_cursor=next_cursor)
 
 

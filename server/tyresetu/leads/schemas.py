@@ -159,6 +159,7 @@ class LeadSummary(Schema):
     created_at: datetime
     updated_at: datetime
     closed_at: datetime | None
+    allowed_actions: list[LeadAction]
 
 
 class LeadEvent(Schema):
@@ -207,7 +208,6 @@ class LeadDetail(LeadSummary):
     events: list[LeadEvent]
     follow_ups: list[FollowUp]
     sales: list[LeadSale]
-    allowed_actions: list[LeadAction]
 
 
 class LeadDetailList(Schema):
