@@ -6,6 +6,7 @@ from httpx2 import ASGITransport, AsyncClient
 from tests.support.database import create_temporary_database, delete_all_rows
 from tests.support.factories import Factory
 from tests.support.fakes import FakeClock, FakeSmsSender
+from tests.support.sales import SalesDriver
 from tyresetu.adapters import Adapters
 from tyresetu.adapters.media_storage import DirectoryMediaStorage
 from tyresetu.authorization.tokens import Registrant, issue_registration_token, issue_user_token
@@ -139,3 +140,8 @@ async def team(factory):
 @pytest.fixture
 async def admin(factory):
     return await factory.create_user(Role.ADMIN)
+
+
+@pytest.fixture
+def sales(create_client, factory, team):
+    return SalesDriver(create_client, factory, team)

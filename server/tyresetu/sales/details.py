@@ -32,9 +32,13 @@ async def get_review_queue(
 ) -> ReviewQueue:
     """Locate `sale` among the pending sales. After the newest, the next one is the oldest."""
     is_older = tuple_(Sale.created_at, Sale.id) < (sale.created_at, sale.id)
-    ordered_ids = func.array_agg(Sale.id).aggregate_order_by(is_older, Sale.created_at, Sale.id)
+    reviewable_ids = (
+        func.array_agg(Sale.id)
+        .aggregate_order_by(is_older, Sale.created_at, Sale.id)
+        .filter(Sale.recorded_by_id != team_leader.id)
+    )
     result = await context.session.execute(
-        select(func.count(), func.count().filter(is_older), ordered_ids[1]).where(
+        select(func.count(), func.count().filter(is_older), reviewable_ids[1]).where(
             build_sale_scope(team_leader), IS_PENDING, Sale.id != sale.id
         )
     )

@@ -90,6 +90,9 @@ async def review_sale(
     locked_sale = await lock_sale(context, user, sale_id)
     if not is_reviewer(user, locked_sale.sale.recorded_by_id):
         raise ApiError(ErrorCode.FORBIDDEN)
+    # The expert may have moved to another team while this transaction waited for the lock.
+    if locked_sale.lead.team_leader_id != user.id:
+        raise ApiError(ErrorCode.NOT_FOUND)
     if locked_sale.sale.status != SaleStatus.PENDING:
         raise ApiError(ErrorCode.SALE_ALREADY_REVIEWED, status=locked_sale.sale.status)
     if body.decision == SaleDecision.APPROVE:

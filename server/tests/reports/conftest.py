@@ -1,0 +1,6 @@
+import pytest
+
+
+@pytest.fixture
+def client(create_client, admin):
+    return create_client(admin)
