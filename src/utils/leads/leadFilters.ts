@@ -1,0 +1,22 @@
+import type { LeadFilters } from "../../api/pagedApi";
+
+/** Sets the filter `name` to `value`, or removes it when it already has that value. */
+export function toggleFilter<Name extends keyof LeadFilters>(
+  filters: LeadFilters,
+  name: Name,
+  value: LeadFilters[Name],
+): LeadFilters {
+  // `status` and `isClosed` can contradict each other, so setting one removes the other.
+  const isStatusFilter = name === "status" || name === "isClosed";
+  return {
+    ...filters,
+    ...(isStatusFilter && { status: undefined, isClosed: undefined }),
+    [name]: filters[name] === value ? undefined : value,
+  };
+}
+
+/** Counts the filters that exclude open leads. A date range counts once. */
+export function countNarrowingFilters(filters: LeadFilters): number {
+  const { isClosed, status, category, followUp, needsDealer, from } = filters;
+  return [isClosed, status, category, followUp, needsDealer, from].filter(Boolean).length;
+}
