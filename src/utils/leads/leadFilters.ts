@@ -15,8 +15,13 @@ export function toggleFilter<Name extends keyof LeadFilters>(
   };
 }
 
-/** Counts the filters that exclude open leads. A date range counts once. */
-export function countNarrowingFilters(filters: LeadFilters): number {
+/** Returns whether `filters` can exclude an open lead. */
+export function hasNarrowingFilter(filters: LeadFilters): boolean {
   const { isClosed, status, category, followUp, needsDealer, from } = filters;
-  return [isClosed, status, category, followUp, needsDealer, from].filter(Boolean).length;
+  return [isClosed, status, category, followUp, needsDealer, from].some(Boolean);
+}
+
+/** Keeps `expertId`, which is the subject of a list and has no control. */
+export function clearFilters({ expertId }: LeadFilters): LeadFilters {
+  return { expertId };
 }

@@ -42,7 +42,7 @@ export const leadSchema = z.object({
 
 export type LeadFormValues = z.input<typeof leadSchema>;
 export type LeadFormOutput = z.output<typeof leadSchema>;
-type TyreValues = z.input<typeof tyreSchema>;
+export type TyreValues = z.input<typeof tyreSchema>;
 
 export const EMPTY_LEAD_VALUES: LeadFormValues = {
   customerName: "",
@@ -66,7 +66,9 @@ export function buildTyreValues(
   const tyresByPosition = new Map(tyres.map((tyre) => [tyre.position, tyre]));
   return getTyreLayout(vehicleType, wheelCount)
     .flat()
-    .map(({ position }) => tyresByPosition.get(position) ?? { position, condition: null, treadMm: "" });
+    .map(
+      ({ position }) => tyresByPosition.get(position) ?? { position, condition: null, treadMm: "" },
+    );
 }
 
 export function toLeadFormValues(lead: LeadInput): LeadFormValues {
@@ -90,7 +92,10 @@ export function toLeadFormValues(lead: LeadInput): LeadFormValues {
 }
 
 /** Returns the fields of `edited` that differ from `original`, ignoring the order of the tyres. */
-export function getChangedFields(original: LeadInput, edited: LeadFormOutput): Partial<LeadFormOutput> {
+export function getChangedFields(
+  original: LeadInput,
+  edited: LeadFormOutput,
+): Partial<LeadFormOutput> {
   const originalValues: Record<string, unknown> = toLeadFormValues(original);
   const editedValues: Record<string, unknown> = toLeadFormValues(edited);
   return Object.fromEntries(
