@@ -17,13 +17,19 @@ interface ApiRequest {
   body?: unknown;
 }
 
-const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
+export interface RequestTiming {
+  /** `performance.now()` when the request was sent. */
+  requestedAt: number;
+}
+
+const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError, object, RequestTiming> = async (
   { body, ...request },
   { extra, signal },
 ) => {
+  const meta = { requestedAt: performance.now() };
   try {
     const response = await (extra as ApiContext).client.request({ ...request, data: body, signal });
-    return { data: response.status === 204 ? null : response.data };
+    return { data: response.status === 204 ? null : response.data, meta };
   } catch (error) {
     return { error: toApiError(error) };
   }
@@ -32,6 +38,8 @@ const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
 /** `generated.ts` injects one endpoint per route of the server's OpenAPI file. */
 export const baseApi = createApi({
   baseQuery: sendRequest,
+  // By default, one slow request would delay every refetch.
+  invalidationBehavior: "immediately",
   refetchOnMountOrArgChange: 30,
   endpoints: () => ({}),
 });

@@ -19,6 +19,8 @@ export interface Services {
   apiUrl: string;
   /** Replaces axios's XHR transport. */
   httpAdapter?: AxiosAdapter;
+  /** Replaces the global WebSocket constructor. */
+  openWebSocket?: (url: string) => Pick<WebSocket, "onopen" | "onmessage" | "onclose" | "send" | "close">;
   keyValueStorage: KeyValueStorage;
   tokenStorage: TokenStorage;
   imageCache: ImageCache;

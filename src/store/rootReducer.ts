@@ -1,18 +1,44 @@
-import { combineSlices, createAction, type UnknownAction } from "@reduxjs/toolkit";
+import { combineSlices, type UnknownAction } from "@reduxjs/toolkit";
 
 import { baseApi } from "../api/baseApi";
+import { stateRestored } from "./actions";
 import { connectivitySlice } from "./connectivitySlice";
+import { draftsSlice } from "./draftsSlice";
+import { leadCacheSlice } from "./leadCacheSlice";
+import { outboxSlice } from "./outboxSlice";
+import { outboxStatusSlice } from "./outboxStatusSlice";
 import { preferencesSlice } from "./preferencesSlice";
 import { sessionSlice } from "./sessionSlice";
+import { summaryCacheSlice } from "./summaryCacheSlice";
 
-const sliceReducer = combineSlices(baseApi, connectivitySlice, preferencesSlice, sessionSlice);
+const sliceReducer = combineSlices(
+  baseApi,
+  connectivitySlice,
+  draftsSlice,
+  leadCacheSlice,
+  outboxSlice,
+  outboxStatusSlice,
+  preferencesSlice,
+  sessionSlice,
+  summaryCacheSlice,
+);
 
 export type RootState = ReturnType<typeof sliceReducer>;
 
-/** Replaces the slices in the payload with their state from storage. */
-export const stateRestored = createAction<Partial<RootState>>("stateRestored");
-
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
   const nextState = sliceReducer(state, action);
-  return stateRestored.match(action) ? { ...nextState, ...action.payload } : nextState;
+  if (stateRestored.match(action)) return { ...nextState, ...action.payload };
+
+  const previousAccount = state?.session.account;
+  const { account } = nextState.session;
+  if (account?.id === previousAccount?.id && account?.role === previousAccount?.role) {
+    return nextState;
+  }
+  // Server data belongs to the user and role that fetched it.
+  return {
+    ...nextState,
+    leadCache: leadCacheSlice.getInitialState(),
+    outboxStatus: outboxStatusSlice.getInitialState(),
+    summaryCache: summaryCacheSlice.getInitialState(),
+  };
 }

@@ -1,7 +1,8 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
+import { copyWithStructuralSharing } from "@reduxjs/toolkit/query";
 
 import type { ApiError } from "../api/apiError";
-import type { Account } from "../api/generated";
+import { generatedApi, type Account } from "../api/generated";
 
 export type SessionPhase =
   "restoring" | "storage_error" | "signed_out" | "unregistered" | "signed_in" | "disabled";
@@ -14,6 +15,8 @@ interface SessionState {
   token: string | null;
   /** The device's clock, in milliseconds, when `token` was received. */
   tokenReceivedAt: number;
+  /** The number whose code was verified. It identifies a user who has no account yet. */
+  verifiedPhone: string | null;
   /** Set when `phase` is "disabled". */
   supportContact: string | null;
 }
@@ -23,6 +26,7 @@ const initialState: SessionState = {
   account: null,
   token: null,
   tokenReceivedAt: 0,
+  verifiedPhone: null,
   supportContact: null,
 };
 
@@ -40,11 +44,12 @@ export const sessionSlice = createSlice({
     },
     /** A null `account` starts the session of an unregistered phone number. */
     sessionStarted: (
-      _state,
+      { verifiedPhone },
       { payload }: PayloadAction<ReceivedToken & { account: Account | null }>,
     ): SessionState => ({
       ...initialState,
       ...payload,
+      verifiedPhone,
       phase: payload.account ? "signed_in" : "unregistered",
     }),
     /** The payload is the 401 error that ended the session, or null after a sign-out. */
@@ -55,8 +60,14 @@ export const sessionSlice = createSlice({
     },
     tokenRenewed: (state, { payload }: PayloadAction<ReceivedToken>) => ({ ...state, ...payload }),
     accountReceived(state, { payload: account }: PayloadAction<Account>) {
-      if (state.account?.id === account.id) state.account = account;
+      if (state.account?.id !== account.id) return;
+      state.account = copyWithStructuralSharing(original(state.account), account);
     },
+  },
+  extraReducers: (builder) => {
+    builder.addMatcher(generatedApi.endpoints.verifyOtp.matchFulfilled, (state, { meta }) => {
+      state.verifiedPhone = meta.arg.originalArgs.otpVerification.phone;
+    });
   },
   selectors: {
     selectSessionPhase: (state) => state.phase,

@@ -1,8 +1,9 @@
 import type { ApiError } from "../api/apiError";
 import { baseApi } from "../api/baseApi";
 import { createAuthorizationHeaders } from "../api/client";
-import type { Account } from "../api/generated";
-import { stateRestored } from "./rootReducer";
+import type { Account, SignInResult } from "../api/generated";
+import { deleteUnreferencedFiles } from "./fileThunks";
+import { accountDeleted, stateRestored } from "./actions";
 import { restorationFailed, selectIsRestored, sessionEnded, sessionStarted } from "./sessionSlice";
 import type { AppThunk } from "./store";
 
@@ -33,7 +34,7 @@ export function restoreState(): AppThunk {
 }
 
 /** Starts the session of a verify or registration response. Rejects with an `ApiError`. */
-export function completeSignIn({ token, status }: { token: string; status: string }): AppThunk {
+export function completeSignIn({ token, status }: Omit<SignInResult, "role">): AppThunk {
   return async (dispatch, _getState, { services, client, persistence }) => {
     const headers = createAuthorizationHeaders(token);
     const account =
@@ -47,7 +48,7 @@ export function completeSignIn({ token, status }: { token: string; status: strin
 }
 
 /** After a failed write the session continues, and lasts until the app exits. */
-function persistToken(token: string): AppThunk {
+export function persistToken(token: string): AppThunk {
   return (_dispatch, _getState, { services }) =>
     services.tokenStorage
       .setToken(token)
@@ -72,5 +73,16 @@ export function signOut(): AppThunk {
   return async (dispatch, getState, { client }) => {
     if (getState().session.account) client.post("/auth/sign-out").catch(() => undefined);
     await dispatch(endSession(null));
+  };
+}
+
+/** Deletes the account on the server, then everything of it on the phone. */
+export function deleteAccount(): AppThunk {
+  return async (dispatch, getState, { client }) => {
+    const { account } = getState().session;
+    await client.delete("/me");
+    if (account) dispatch(accountDeleted(account.id));
+    await dispatch(endSession(null));
+    await dispatch(deleteUnreferencedFiles());
   };
 }

@@ -42,7 +42,11 @@ export function createStoreContext(services: Services): StoreContext {
     apiUrl: services.apiUrl,
     httpAdapter: services.httpAdapter,
     getToken: () => selectToken(store.getState()),
-    onUnauthorized: (error) => void store.dispatch(endSession(error)),
+    onUnauthorized(error) {
+      // Verifying the code of an inactive account fails before there is a token.
+      const endsSession = selectToken(store.getState()) !== null || error.code === "inactive";
+      if (endsSession) void store.dispatch(endSession(error));
+    },
   });
   const thunkContext: ThunkContext = { services, client, persistence };
   const { middleware, startListening, clearListeners } = createListenerMiddleware<
