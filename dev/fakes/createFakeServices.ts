@@ -1,9 +1,10 @@
 import { TextInput } from "react-native";
 
 import type { Services } from "../../src/services/services";
+import { FakeApi } from "../api/FakeApi";
 import { FakeBackgroundTask } from "./FakeBackgroundTask";
 import { createFakeCamera, type FakeCamera } from "./FakeCamera";
-import { FakeConnectivity } from "./FakeConnectivity";
+import type { FakeConnectivity } from "./FakeConnectivity";
 import { FakeCrashReporter } from "./FakeCrashReporter";
 import { FakeDevice } from "./FakeDevice";
 import { FakeDocumentPicker, FakeFileSharing } from "./FakeDocuments";
@@ -35,10 +36,10 @@ export interface FakeServices extends Services {
 export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeServices {
   return {
     apiUrl: "https://api.test",
+    ...new FakeApi().transport,
     keyValueStorage: new FakeKeyValueStorage(),
     tokenStorage: new FakeTokenStorage(),
     imageCache: new FakeImageCache(),
-    connectivity: new FakeConnectivity(),
     files: new FakeFileStore(),
     camera: createFakeCamera(),
     location: new FakeLocationProvider(),

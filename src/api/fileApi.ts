@@ -38,7 +38,7 @@ const fileApi = baseApi.injectEndpoints({
             responseType: "arraybuffer",
             // An error response is JSON.
             transformResponse: (body: ArrayBuffer, headers) =>
-              headers.getContentType() === "application/json"
+              headers.get("content-type") === "application/json"
                 ? JSON.parse(new TextDecoder().decode(body))
                 : body,
           });

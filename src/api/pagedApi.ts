@@ -18,12 +18,14 @@ const pagedApi = generatedApi.injectEndpoints({
     function definePages<Response extends Page<unknown>, ListArgument>(
       url: string,
       tag: (typeof Api.addTagTypes)[number],
-    ): ReturnType<typeof build.infiniteQuery<Response & RequestTiming, Filters<ListArgument>, string | null>> {
+    ): ReturnType<
+      typeof build.infiniteQuery<Response & RequestTiming, Filters<ListArgument>, string | null>
+    > {
       return build.infiniteQuery({
         query: ({ queryArg, pageParam }) => ({ url, params: { ...queryArg, cursor: pageParam } }),
         transformResponse: (page: Response, timing) => ({ ...page, requestedAt: 0, ...timing }),
         infiniteQueryOptions: {
-          initialPageParam: null,
+          initialPageParam: null as string | null,
           getNextPageParam: (lastPage) => lastPage.nextCursor,
         },
         providesTags: [tag],
@@ -33,14 +35,38 @@ const pagedApi = generatedApi.injectEndpoints({
     return {
       leadPages: definePages<Api.ListLeadsApiResponse, Api.ListLeadsApiArg>("/leads", "leads"),
       salePages: definePages<Api.ListSalesApiResponse, Api.ListSalesApiArg>("/sales", "sales"),
-      ledgerPages: definePages<Api.ListPointsApiResponse, Api.ListPointsApiArg>("/points", "points"),
-      teamExpertPages: definePages<Api.ListTeamExpertsApiResponse, Api.ListTeamExpertsApiArg>("/team/experts", "team"),
-      notificationPages: definePages<Api.ListNotificationsApiResponse, Api.ListNotificationsApiArg>("/notifications", "notifications"),
-      registrationPages: definePages<Api.ListRegistrationsApiResponse, Api.ListRegistrationsApiArg>("/admin/registrations", "registrations"),
-      userPages: definePages<Api.ListUsersApiResponse, Api.ListUsersApiArg>("/admin/users", "users"),
-      territoryPages: definePages<Api.ListTerritoriesApiResponse, Api.ListTerritoriesApiArg>("/admin/territories", "territories"),
-      dealerMappingPages: definePages<Api.ListDealerMappingsApiResponse, Api.ListDealerMappingsApiArg>("/admin/dealer-mappings", "dealerMappings"),
-      auditEventPages: definePages<Api.ListAuditLogApiResponse, Api.ListAuditLogApiArg>("/admin/audit-log", "auditLog"),
+      ledgerPages: definePages<Api.ListPointsApiResponse, Api.ListPointsApiArg>(
+        "/points",
+        "points",
+      ),
+      teamExpertPages: definePages<Api.ListTeamExpertsApiResponse, Api.ListTeamExpertsApiArg>(
+        "/team/experts",
+        "team",
+      ),
+      notificationPages: definePages<Api.ListNotificationsApiResponse, Api.ListNotificationsApiArg>(
+        "/notifications",
+        "notifications",
+      ),
+      registrationPages: definePages<Api.ListRegistrationsApiResponse, Api.ListRegistrationsApiArg>(
+        "/admin/registrations",
+        "registrations",
+      ),
+      userPages: definePages<Api.ListUsersApiResponse, Api.ListUsersApiArg>(
+        "/admin/users",
+        "users",
+      ),
+      territoryPages: definePages<Api.ListTerritoriesApiResponse, Api.ListTerritoriesApiArg>(
+        "/admin/territories",
+        "territories",
+      ),
+      dealerMappingPages: definePages<
+        Api.ListDealerMappingsApiResponse,
+        Api.ListDealerMappingsApiArg
+      >("/admin/dealer-mappings", "dealerMappings"),
+      auditEventPages: definePages<Api.ListAuditLogApiResponse, Api.ListAuditLogApiArg>(
+        "/admin/audit-log",
+        "auditLog",
+      ),
     };
   },
 });

@@ -20,7 +20,9 @@ export interface Services {
   /** Replaces axios's XHR transport. */
   httpAdapter?: AxiosAdapter;
   /** Replaces the global WebSocket constructor. */
-  openWebSocket?: (url: string) => Pick<WebSocket, "onopen" | "onmessage" | "onclose" | "send" | "close">;
+  openWebSocket?: (
+    url: string,
+  ) => Pick<WebSocket, "onopen" | "onmessage" | "onclose" | "send" | "close">;
   keyValueStorage: KeyValueStorage;
   tokenStorage: TokenStorage;
   imageCache: ImageCache;

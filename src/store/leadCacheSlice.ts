@@ -1,6 +1,7 @@
 import { createSelector, createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { LeadDetail } from "../api/generated";
+import { addFollowUp, addSale } from "../sync/leadChanges";
 import { isLeadClosed } from "../sync/leadFilters";
 import { compareNewestFirst } from "../sync/listMerging";
 import { entryConfirmed } from "./actions";
@@ -32,7 +33,10 @@ export const leadCacheSlice = createSlice({
   name: "leadCache",
   initialState,
   reducers: {
-    leadsReceived(state, { payload }: PayloadAction<{ leads: LeadDetail[]; removedIds?: string[] }>) {
+    leadsReceived(
+      state,
+      { payload }: PayloadAction<{ leads: LeadDetail[]; removedIds?: string[] }>,
+    ) {
       updateLeads(state, payload.leads, payload.removedIds);
     },
     leadCacheFilled(state) {
@@ -40,8 +44,11 @@ export const leadCacheSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(entryConfirmed, (state, { payload }) => {
-      if (payload.kind === "lead") updateLeads(state, [payload.record]);
+    builder.addCase(entryConfirmed, (state, { payload: { kind, record } }) => {
+      if (kind === "lead") return updateLeads(state, [record]);
+      const lead = original(state.leads).find(({ id }) => id === record.leadId);
+      if (!lead) return;
+      updateLeads(state, [kind === "sale" ? addSale(lead, record) : addFollowUp(lead, record)]);
     });
   },
   selectors: {

@@ -36,7 +36,10 @@ export const outboxSlice = createSlice({
       const entry = state.entries.find(({ id }) => id === payload.id);
       if (entry) entry.error = payload.error;
     },
-    attachmentUploaded(state, { payload }: PayloadAction<{ id: string; fileName: string; url: string }>) {
+    attachmentUploaded(
+      state,
+      { payload }: PayloadAction<{ id: string; fileName: string; url: string }>,
+    ) {
       for (const attachment of findAttachments(state, payload.id)) {
         if (attachment.file?.name === payload.fileName) attachment.url = payload.url;
       }

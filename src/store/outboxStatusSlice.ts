@@ -39,7 +39,10 @@ export const outboxStatusSlice = createSlice({
     uploadProgressed({ attempt }, { payload: uploadPercent }: PayloadAction<number>) {
       if (attempt) attempt.uploadPercent = uploadPercent;
     },
-    attemptFinished(state, { payload }: PayloadAction<{ id: string; retryError: ApiError | null }>) {
+    attemptFinished(
+      state,
+      { payload }: PayloadAction<{ id: string; retryError: ApiError | null }>,
+    ) {
       state.attempt = null;
       if (payload.retryError) state.retryErrors[payload.id] = payload.retryError;
       else delete state.retryErrors[payload.id];

@@ -2,7 +2,12 @@ import { createClientError } from "../api/apiError";
 import { createOutboxEntry, type EntryContent, type OutboxEntry } from "../sync/outboxEntry";
 import { copyJson } from "./copyJson";
 import { deleteUnreferencedFiles, listReferencedFileNames } from "./fileThunks";
-import { entriesRemoved, entrySaved, selectDependentEntries, selectOutboxEntry } from "./outboxSlice";
+import {
+  entriesRemoved,
+  entrySaved,
+  selectDependentEntries,
+  selectOutboxEntry,
+} from "./outboxSlice";
 import { writeFinished, writeStarted } from "./outboxStatusSlice";
 import { selectUserId } from "./sessionSlice";
 import type { AppThunk } from "./store";

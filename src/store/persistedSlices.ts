@@ -2,7 +2,8 @@ import { createTransform, type MigrationManifest, type PersistConfig } from "red
 
 import { limitStoredLeads } from "./leadCacheSlice";
 
-export type PersistedSliceName = "session" | "preferences" | "outbox" | "drafts" | "summaryCache" | "leadCache";
+export type PersistedSliceName =
+  "session" | "preferences" | "outbox" | "drafts" | "summaryCache" | "leadCache";
 
 export interface PersistedSlice extends Pick<PersistConfig<object>, "blacklist" | "transforms"> {
   /** Raise it, and add the migration of the same number, when the slice's shape changes. */

@@ -1,6 +1,6 @@
 import { combineSlices, type UnknownAction } from "@reduxjs/toolkit";
 
-import { baseApi } from "../api/baseApi";
+import { generatedApi } from "../api/generated";
 import { stateRestored } from "./actions";
 import { connectivitySlice } from "./connectivitySlice";
 import { draftsSlice } from "./draftsSlice";
@@ -12,7 +12,7 @@ import { sessionSlice } from "./sessionSlice";
 import { summaryCacheSlice } from "./summaryCacheSlice";
 
 const sliceReducer = combineSlices(
-  baseApi,
+  generatedApi,
   connectivitySlice,
   draftsSlice,
   leadCacheSlice,

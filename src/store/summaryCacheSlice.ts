@@ -10,7 +10,11 @@ interface SummaryCacheState {
   refreshedAt: number | null;
 }
 
-const initialState: SummaryCacheState = { dashboard: null, firstLedgerPage: null, refreshedAt: null };
+const initialState: SummaryCacheState = {
+  dashboard: null,
+  firstLedgerPage: null,
+  refreshedAt: null,
+};
 
 export const summaryCacheSlice = createSlice({
   name: "summaryCache",

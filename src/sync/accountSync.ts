@@ -31,7 +31,9 @@ export function startAccountSync(context: SessionContext): void {
     void Promise.allSettled([renewToken(context), sendLanguage(context)]);
   }
 
-  context.addListener(getAccount.matchFulfilled, ({ payload }) => store.dispatch(accountReceived(payload)));
+  context.addListener(getAccount.matchFulfilled, ({ payload }) =>
+    store.dispatch(accountReceived(payload)),
+  );
   context.addListener(languageSelected.match, sendPendingRequests);
   context.addListener(isResumption, sendPendingRequests);
   context.addCleanup(store.dispatch(getAccount.initiate()).unsubscribe);

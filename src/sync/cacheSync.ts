@@ -50,7 +50,9 @@ export function startCacheSync(context: SessionContext): void {
     isRefreshing = true;
     try {
       while (needsFullRefresh || outdatedIds.size > 0) {
-        const refresh = needsFullRefresh ? fetchChangedLeads(context) : fetchLeads(context, [...outdatedIds]);
+        const refresh = needsFullRefresh
+          ? fetchChangedLeads(context)
+          : fetchLeads(context, [...outdatedIds]);
         needsFullRefresh = false;
         outdatedIds.clear();
         await refresh;
@@ -67,8 +69,9 @@ export function startCacheSync(context: SessionContext): void {
     else leadIds.forEach((id) => outdatedIds.add(id));
     return refreshLeads();
   });
-  context.addListener(isAnyOf(endpoints.getLead.matchFulfilled, isLeadMutationResult), ({ payload }) =>
-    store.dispatch(leadsReceived({ leads: [payload] })),
+  context.addListener(
+    isAnyOf(endpoints.getLead.matchFulfilled, isLeadMutationResult),
+    ({ payload }) => store.dispatch(leadsReceived({ leads: [payload] })),
   );
   context.addListener(endpoints.getLead.matchRejected, ({ payload: error, meta }) => {
     if (error?.status !== 404) return;

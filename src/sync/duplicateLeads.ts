@@ -9,7 +9,10 @@ const DUPLICATE_WINDOW_MS = 30 * DAY_MS;
 const REQUEST_TIMEOUT_MS = 2_000;
 
 /** Checks the user's own leads on the phone, then all leads on the server. Never rejects. */
-export function checkDuplicateLead({ customerPhone, regNumber }: DuplicateCheckInput): AppThunk<boolean> {
+export function checkDuplicateLead({
+  customerPhone,
+  regNumber,
+}: DuplicateCheckInput): AppThunk<boolean> {
   return async (_dispatch, getState, { client }) => {
     const state = getState();
     const hasOwnDuplicate = [...selectModifiedLeads(state), ...selectCachedLeads(state)].some(

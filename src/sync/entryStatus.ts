@@ -5,7 +5,15 @@ import type { RootState } from "../store/rootReducer";
 import type { OutboxEntry } from "./outboxEntry";
 
 export interface EntryStatus {
-  phase: "failed" | "uploading" | "sending" | "afterLead" | "afterEntry" | "offline" | "retrying" | "queued";
+  phase:
+    | "failed"
+    | "uploading"
+    | "sending"
+    | "afterLead"
+    | "afterEntry"
+    | "offline"
+    | "retrying"
+    | "queued";
   uploadPercent?: number;
   error?: ApiError;
 }

@@ -13,7 +13,10 @@ interface LeadListSources {
   localLeads: LeadListItem[];
 }
 
-export function buildLeadList({ modifiedLeads, serverLeads, localLeads }: LeadListSources, filters: LeadFilters): LeadListItem[] {
+export function buildLeadList(
+  { modifiedLeads, serverLeads, localLeads }: LeadListSources,
+  filters: LeadFilters,
+): LeadListItem[] {
   const isMatch = createLeadPredicate(filters);
   const modifiedIds = new Set(modifiedLeads.map(({ id }) => id));
   const modifiedMatches = modifiedLeads.filter(isMatch);

@@ -1,14 +1,14 @@
-import type { Account, FollowUp, LeadAction, LeadDetail, LeadSale, TyreCondition } from "../api/generated";
-import { isLeadClosed } from "./leadFilters";
+import type { Account, FollowUp, LeadDetail, TyreCondition } from "../api/generated";
+import { addFollowUp, addSale } from "./leadChanges";
 import type { ConfirmedRecord, OutboxEntry } from "./outboxEntry";
-import { getSyncState, toSyncedItem, type LeadRecord, type WithSyncState } from "./records";
+import {
+  getSyncState,
+  markSynced,
+  toSyncedItem,
+  type LeadRecord,
+  type WithSyncState,
+} from "./records";
 import { buildUnsyncedLeadSale } from "./saleRecords";
-
-const ACTIONS_BLOCKED_BY_SALE: LeadAction[] = ["record_sale", "allot", "close_as_lost"];
-
-function markSynced<Data>(data: Data): WithSyncState<Data> {
-  return { ...data, syncState: "synced" };
-}
 
 function toLeadRecord(lead: LeadDetail): LeadRecord {
   return {
@@ -51,7 +51,16 @@ function buildUnsyncedLead(entry: OutboxEntry<"lead">, account: Account): LeadRe
     updatedAt: createdAt,
     closedAt: null,
     events: [
-      { id: 0, type: "created", status: "open", actorName: account.name, dealerName: null, category: null, reason: null, createdAt },
+      {
+        id: 0,
+        type: "created",
+        status: "open",
+        actorName: account.name,
+        dealerName: null,
+        category: null,
+        reason: null,
+        createdAt,
+      },
     ],
     followUps: [],
     sales: [],
@@ -59,7 +68,10 @@ function buildUnsyncedLead(entry: OutboxEntry<"lead">, account: Account): LeadRe
   };
 }
 
-function buildUnsyncedFollowUp(entry: OutboxEntry<"followUp">, account: Account): WithSyncState<FollowUp> {
+function buildUnsyncedFollowUp(
+  entry: OutboxEntry<"followUp">,
+  account: Account,
+): WithSyncState<FollowUp> {
   return {
     nextDate: null,
     ...entry.input,
@@ -69,25 +81,6 @@ function buildUnsyncedFollowUp(entry: OutboxEntry<"followUp">, account: Account)
     authorName: account.name,
     createdAt: entry.createdAt,
     syncState: getSyncState(entry),
-  };
-}
-
-function addFollowUp(lead: LeadRecord, followUp: WithSyncState<FollowUp>): LeadRecord {
-  if (lead.followUps.some(({ id }) => id === followUp.id)) return lead;
-  return {
-    ...lead,
-    followUps: [...lead.followUps, followUp],
-    followUpCount: lead.followUpCount + 1,
-    nextFollowUpDate: isLeadClosed(lead.status) ? null : followUp.nextDate,
-  };
-}
-
-function addSale(lead: LeadRecord, sale: WithSyncState<LeadSale>): LeadRecord {
-  if (lead.sales.some(({ id }) => id === sale.id)) return lead;
-  return {
-    ...lead,
-    sales: [...lead.sales, sale],
-    allowedActions: lead.allowedActions.filter((action) => !ACTIONS_BLOCKED_BY_SALE.includes(action)),
   };
 }
 
@@ -101,14 +94,22 @@ interface LeadSources {
 }
 
 /** Returns a lead with the user's follow-ups and sales that the server's copy does not have yet. */
-export function buildLeadRecord({ account, serverLead, entries, confirmedRecords }: LeadSources): LeadRecord | undefined {
+export function buildLeadRecord({
+  account,
+  serverLead,
+  entries,
+  confirmedRecords,
+}: LeadSources): LeadRecord | undefined {
   const leadEntry = entries.find((entry) => entry.kind === "lead");
-  let lead = leadEntry ? buildUnsyncedLead(leadEntry, account) : serverLead && toLeadRecord(serverLead);
+  let lead = leadEntry
+    ? buildUnsyncedLead(leadEntry, account)
+    : serverLead && toLeadRecord(serverLead);
   if (!lead) return undefined;
 
   for (const { kind, record } of confirmedRecords) {
     if (kind === "lead" || record.leadId !== lead.id) continue;
-    lead = kind === "sale" ? addSale(lead, markSynced(record)) : addFollowUp(lead, markSynced(record));
+    lead =
+      kind === "sale" ? addSale(lead, markSynced(record)) : addFollowUp(lead, markSynced(record));
   }
   for (const entry of entries) {
     if (entry.kind === "sale") lead = addSale(lead, buildUnsyncedLeadSale(entry, account));

@@ -22,12 +22,19 @@ export const selectModifiedLeads = createSelector(
     if (!account) return [];
     return [...entriesByLead].flatMap(
       ([leadId, entries]) =>
-        buildLeadRecord({ account, serverLead: cachedLeads.get(leadId), entries, confirmedRecords }) ?? [],
+        buildLeadRecord({
+          account,
+          serverLead: cachedLeads.get(leadId),
+          entries,
+          confirmedRecords,
+        }) ?? [],
     );
   },
 );
 
-export const selectCachedLeadItems = createSelector([selectCachedLeads], (leads) => leads.map(toSyncedItem));
+export const selectCachedLeadItems = createSelector([selectCachedLeads], (leads) =>
+  leads.map(toSyncedItem),
+);
 
 export const selectUnsyncedSales = createSelector(
   [selectAccount, selectOutboxEntries, selectModifiedLeads],
@@ -42,7 +49,12 @@ export const selectUnsyncedSales = createSelector(
 
 /** Follow-up counts from an earlier day are wrong today, so they are recounted from the cache. */
 const selectCurrentDashboard = createSelector(
-  [selectCachedDashboard, selectCacheRefreshedAt, selectCachedLeads, (_state: RootState, today: string) => today],
+  [
+    selectCachedDashboard,
+    selectCacheRefreshedAt,
+    selectCachedLeads,
+    (_state: RootState, today: string) => today,
+  ],
   (dashboard, refreshedAt, cachedLeads, today) => {
     if (!dashboard || getIndiaDate(refreshedAt ?? 0) === today) return dashboard;
     const due = cachedLeads.filter(createLeadPredicate({ followUp: "due" })).length;

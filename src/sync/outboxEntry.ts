@@ -9,7 +9,10 @@ export interface LeadInput extends Omit<Api.LeadInput, "id" | "vehiclePhotoUrl">
 
 export type FollowUpInput = Omit<Api.FollowUpInput, "id">;
 
-export interface SaleInput extends Omit<Api.SaleInput, "id" | "leadId" | "tyres" | "invoiceFileUrl"> {
+export interface SaleInput extends Omit<
+  Api.SaleInput,
+  "id" | "leadId" | "tyres" | "invoiceFileUrl"
+> {
   tyres: { serial: string | null; photos: Attachment[] }[];
   invoiceFile: Attachment;
 }
@@ -92,7 +95,10 @@ export function buildRecordRequest({ id, lead, kind, input }: OutboxEntry): Reco
   switch (kind) {
     case "lead": {
       const { vehiclePhoto, ...fields } = input;
-      return { url: "/leads", body: { ...fields, id, vehiclePhotoUrl: getUploadedUrl(vehiclePhoto) } };
+      return {
+        url: "/leads",
+        body: { ...fields, id, vehiclePhotoUrl: getUploadedUrl(vehiclePhoto) },
+      };
     }
     case "followUp":
       return { url: `/leads/${lead.id}/followups`, body: { ...input, id } };

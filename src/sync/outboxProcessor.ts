@@ -3,7 +3,12 @@ import { isAnyOf } from "@reduxjs/toolkit";
 import { getBackoffDelayMs } from "../api/backoff";
 import { selectIsOnline } from "../store/connectivitySlice";
 import { entriesRemoved, selectLeadEntries, selectOutboxEntries } from "../store/outboxSlice";
-import { attemptFinished, attemptStarted, syncRequested, writeFinished } from "../store/outboxStatusSlice";
+import {
+  attemptFinished,
+  attemptStarted,
+  syncRequested,
+  writeFinished,
+} from "../store/outboxStatusSlice";
 import type { OutboxEntry } from "./outboxEntry";
 import { sendEntry } from "./sendEntry";
 import { isResumption, type SessionContext } from "./sessionContext";

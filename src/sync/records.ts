@@ -1,5 +1,12 @@
 /** What screens show: a server record, or an outbox entry in the shape of one. */
-import type { FollowUp, LeadDetail, LeadSale, LeadSummary, SaleDetail, SaleSummary } from "../api/generated";
+import type {
+  FollowUp,
+  LeadDetail,
+  LeadSale,
+  LeadSummary,
+  SaleDetail,
+  SaleSummary,
+} from "../api/generated";
 import type { Attachment } from "../types/attachment";
 import type { OutboxEntry, SaleInput } from "./outboxEntry";
 
@@ -29,8 +36,12 @@ export function toRemoteAttachment(url: string | null): Attachment {
   return { file: null, url };
 }
 
-export function toSyncedItem<Item extends LeadSummary | SaleSummary>(
+export function markSynced<Data>(data: Data): WithSyncState<Data> {
+  return { ...data, syncState: "synced" };
+}
+
+export function toSyncedItem<Item extends { vehiclePhotoUrl: string | null }>(
   item: Item,
 ): WithSyncState<Item> & { vehiclePhoto: Attachment } {
-  return { ...item, syncState: "synced", vehiclePhoto: toRemoteAttachment(item.vehiclePhotoUrl) };
+  return { ...markSynced(item), vehiclePhoto: toRemoteAttachment(item.vehiclePhotoUrl) };
 }

@@ -1,16 +1,29 @@
 import type { Account, LeadSale, SaleDetail } from "../api/generated";
 import type { OutboxEntry } from "./outboxEntry";
-import { getSyncState, toRemoteAttachment, toSyncedItem, type LeadRecord, type SaleRecord, type WithSyncState } from "./records";
+import {
+  getSyncState,
+  toRemoteAttachment,
+  toSyncedItem,
+  type LeadRecord,
+  type SaleRecord,
+  type WithSyncState,
+} from "./records";
 
 export function toSaleRecord(sale: SaleDetail): SaleRecord {
   return {
     ...toSyncedItem(sale),
     invoiceFile: toRemoteAttachment(sale.invoiceFileUrl),
-    tyres: sale.tyres.map(({ serial, photoUrls }) => ({ serial, photos: photoUrls.map(toRemoteAttachment) })),
+    tyres: sale.tyres.map(({ serial, photoUrls }) => ({
+      serial,
+      photos: photoUrls.map(toRemoteAttachment),
+    })),
   };
 }
 
-export function buildUnsyncedLeadSale(entry: OutboxEntry<"sale">, account: Account): WithSyncState<LeadSale> {
+export function buildUnsyncedLeadSale(
+  entry: OutboxEntry<"sale">,
+  account: Account,
+): WithSyncState<LeadSale> {
   const { isBrandTyre, quantity, amount } = entry.input;
   return {
     id: entry.id,
@@ -27,7 +40,11 @@ export function buildUnsyncedLeadSale(entry: OutboxEntry<"sale">, account: Accou
 }
 
 /** `lead` is undefined when the phone has no copy of it, as after a reallotment. */
-export function buildUnsyncedSale(entry: OutboxEntry<"sale">, account: Account, lead: LeadRecord | undefined): SaleRecord {
+export function buildUnsyncedSale(
+  entry: OutboxEntry<"sale">,
+  account: Account,
+  lead: LeadRecord | undefined,
+): SaleRecord {
   const { input } = entry;
   const pointsPerTyre = lead?.pointsPerTyre ?? 0;
   return {

@@ -1,7 +1,12 @@
 import { createClientError, toApiError, type ApiError } from "../api/apiError";
 import { uploadFile } from "../api/uploadFile";
 import { entryConfirmed } from "../store/actions";
-import { attachmentUploaded, entryErrorChanged, selectOutboxEntry, uploadsExpired } from "../store/outboxSlice";
+import {
+  attachmentUploaded,
+  entryErrorChanged,
+  selectOutboxEntry,
+  uploadsExpired,
+} from "../store/outboxSlice";
 import { uploadProgressed } from "../store/outboxStatusSlice";
 import { releaseEntryFiles } from "../store/outboxThunks";
 import { buildRecordRequest, listAttachments, type OutboxEntry } from "./outboxEntry";
@@ -19,7 +24,9 @@ function isRetryable({ status, code }: ApiError): boolean {
 function isExpiredUpload(entry: OutboxEntry, { code, params }: ApiError): boolean {
   return (
     code === "media_not_found" &&
-    listAttachments(entry).some(({ field, attachment }) => field === params.field && attachment.file)
+    listAttachments(entry).some(
+      ({ field, attachment }) => field === params.field && attachment.file,
+    )
   );
 }
 
@@ -40,7 +47,9 @@ async function uploadAttachments(context: SessionContext, entry: OutboxEntry): P
       store.dispatch(attachmentUploaded({ id: entry.id, fileName: attachment.file.name, url }));
     } catch (cause) {
       const error = toApiError(cause);
-      throw error.code === "unknown_error" ? cause : { ...error, params: { ...error.params, field } };
+      throw error.code === "unknown_error"
+        ? cause
+        : { ...error, params: { ...error.params, field } };
     }
     // Sending continues after a failed write: it is what frees a full storage.
     await persistence.flushSlices(["outbox"]);
@@ -62,7 +71,10 @@ async function postRecord({ store, client, signal }: SessionContext, id: string)
  * Makes one attempt to send `entry`. Resolves to the error if the attempt should be repeated, and
  * to null if the entry is now confirmed or marked for the user.
  */
-export async function sendEntry(context: SessionContext, entry: OutboxEntry): Promise<ApiError | null> {
+export async function sendEntry(
+  context: SessionContext,
+  entry: OutboxEntry,
+): Promise<ApiError | null> {
   const { store, services } = context;
   try {
     await uploadAttachments(context, entry);

@@ -4,10 +4,17 @@ import type { Account } from "../api/generated";
 import type { RootState } from "../store/rootReducer";
 import type { StoreContext } from "../store/store";
 
-type ActionPredicate = (action: UnknownAction, state: RootState, previousState: RootState) => boolean;
+type ActionPredicate = (
+  action: UnknownAction,
+  state: RootState,
+  previousState: RootState,
+) => boolean;
 
 /** The scope of one account's background work. It ends when the user, role or status changes. */
-export interface SessionContext extends Pick<StoreContext, "store" | "client" | "services" | "persistence"> {
+export interface SessionContext extends Pick<
+  StoreContext,
+  "store" | "client" | "services" | "persistence"
+> {
   account: Account;
   /** Aborted when the scope ends. Pass it to every request. */
   signal: AbortSignal;

@@ -36,7 +36,10 @@ interface Props {
 
 export function OutboxEntryCard({ entry, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
-  const { phase, uploadPercent, error } = useAppSelector((state) => selectEntryStatus(state, entry), shallowEqual);
+  const { phase, uploadPercent, error } = useAppSelector(
+    (state) => selectEntryStatus(state, entry),
+    shallowEqual,
+  );
   const title = t(`outbox.entryTitles.${entry.kind}`, { name: entry.lead.customerName });
 
   return (

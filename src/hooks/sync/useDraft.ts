@@ -25,7 +25,9 @@ export function useDraft<Values>(key: string | null): Draft<Values> {
   const isForeground = useAppSelector(selectIsForeground);
   // Fixed at mount: the last write of a form that a 401 closes still belongs to its user.
   const [ownerId] = useState(() => selectDraftOwnerId(store.getState()));
-  const [initialValues] = useState(() => selectDraftValues(store.getState(), key) as Values | undefined);
+  const [initialValues] = useState(
+    () => selectDraftValues(store.getState(), key) as Values | undefined,
+  );
   const [isSaved, setIsSaved] = useState(initialValues !== undefined);
   const pendingWrite = useRef<{ values: Values; timer: ReturnType<typeof setTimeout> }>(null);
 

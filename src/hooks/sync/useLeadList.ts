@@ -26,7 +26,9 @@ export function useLeadList(filters: LeadFilters): PagedList<LeadListItem> {
   const leads = useMemo(() => {
     const localLeads =
       serverLeads && !error
-        ? unlistedRecords.flatMap(({ kind, record }) => (kind === "lead" ? toSyncedItem(record) : []))
+        ? unlistedRecords.flatMap(({ kind, record }) =>
+            kind === "lead" ? toSyncedItem(record) : [],
+          )
         : cachedLeads;
     const sources = { modifiedLeads, serverLeads: serverLeads ?? [], localLeads };
     return buildLeadList(sources, JSON.parse(serializedFilters));

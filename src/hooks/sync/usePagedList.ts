@@ -12,11 +12,15 @@ interface InfiniteQueryResult<Item> extends QueryResult<{ pages: Page<Item>[] }>
   fetchNextPage: () => unknown;
 }
 
-export function usePagedList<Item extends { id: string | number }>(query: InfiniteQueryResult<Item>): PagedList<Item> {
+export function usePagedList<Item extends { id: string | number }>(
+  query: InfiniteQueryResult<Item>,
+): PagedList<Item> {
   const { data, error, refetch } = useResource(query);
   const items = useMemo(() => {
     // A row that moved between two page requests is in both pages.
-    const entries = data?.pages.flatMap((page) => page.items.map((item) => [item.id, item] as const));
+    const entries = data?.pages.flatMap((page) =>
+      page.items.map((item) => [item.id, item] as const),
+    );
     return entries && [...new Map(entries).values()];
   }, [data]);
 

@@ -25,7 +25,9 @@ export function useSaleDetail(saleId: string): Resource<SaleRecord> {
 
   const syncedSale = useMemo(() => {
     if (!serverSale) return undefined;
-    const allowedActions = serverSale.allowedActions.filter((action) => action !== "resubmit" || !hasReplacement);
+    const allowedActions = serverSale.allowedActions.filter(
+      (action) => action !== "resubmit" || !hasReplacement,
+    );
     return toSaleRecord({ ...serverSale, allowedActions });
   }, [serverSale, hasReplacement]);
 

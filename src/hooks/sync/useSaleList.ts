@@ -21,7 +21,9 @@ export function useSaleList(filters: SaleFilters): PagedList<SaleListItem> {
 
   const sales = useMemo(() => {
     const isMatch = (sale: SaleSummary): boolean => !status || sale.status === status;
-    const unlistedSales = unlistedRecords.flatMap(({ kind, record }) => (kind === "sale" ? record : []));
+    const unlistedSales = unlistedRecords.flatMap(({ kind, record }) =>
+      kind === "sale" ? record : [],
+    );
     const syncedSales = [...(list.data ?? []), ...unlistedSales.filter(isMatch)].map(toSyncedItem);
     const items = mergeListItems<SaleListItem>(unsyncedSales.filter(isMatch), syncedSales, sort);
     return list.data || items.length > 0 ? items : undefined;

@@ -6,7 +6,13 @@ import { useRef } from "react";
 
 import { useAppDispatch } from "../../store/hooks";
 import { saveEntry } from "../../store/outboxThunks";
-import type { EntryContent, FollowUpInput, LeadInput, LeadReference, SaleInput } from "../../sync/outboxEntry";
+import type {
+  EntryContent,
+  FollowUpInput,
+  LeadInput,
+  LeadReference,
+  SaleInput,
+} from "../../sync/outboxEntry";
 
 /** A repeated call with the same input, as from a double tap, returns the first call's result. */
 function useSaveEntry(entryId?: string): (content: EntryContent) => Promise<string> {

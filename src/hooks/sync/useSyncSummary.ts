@@ -2,7 +2,11 @@ import { useTranslation } from "react-i18next";
 
 import { generatedApi } from "../../api/generated";
 import { useAppSelector } from "../../store/hooks";
-import { selectFailedEntries, selectOutboxCount, selectOutboxEntries } from "../../store/outboxSlice";
+import {
+  selectFailedEntries,
+  selectOutboxCount,
+  selectOutboxEntries,
+} from "../../store/outboxSlice";
 import type { RootState } from "../../store/rootReducer";
 import { selectCacheRefreshedAt } from "../../store/summaryCacheSlice";
 import { formatDateTime } from "../../utils/formatDates";
@@ -41,11 +45,14 @@ export function useSyncSummary(): SyncSummary | null {
 
   function createSummary(kind: SyncSummary["kind"], message: string): SyncSummary {
     const isOutdated = (!isOnline || isServerUnreachable) && refreshedAt !== null;
-    const dataAge = isOutdated ? t("syncBanner.dataAge", { time: formatDateTime(refreshedAt) }) : null;
+    const dataAge = isOutdated
+      ? t("syncBanner.dataAge", { time: formatDateTime(refreshedAt) })
+      : null;
     return { kind, message, dataAge, hasEntries: count > 0 };
   }
 
-  if (failedCount > 0) return createSummary("failed", t("syncBanner.failed", { count: failedCount }));
+  if (failedCount > 0)
+    return createSummary("failed", t("syncBanner.failed", { count: failedCount }));
   if (!isOnline) {
     const message = count > 0 ? t("syncBanner.offlineWaiting", { count }) : t("syncBanner.offline");
     return createSummary("disconnected", message);

@@ -41,7 +41,12 @@ export function OutboxScreen({ navigation }: RootScreenProps<"Outbox">): ReactEl
     return (
       <Screen title={t("outbox.waiting")} hasBanner={false}>
         <ScreenScrollView>
-          <EmptyState icon="cloud-done-outline" tone="success" title={t("outbox.emptyTitle")} message={t("outbox.emptyMessage")} />
+          <EmptyState
+            icon="cloud-done-outline"
+            tone="success"
+            title={t("outbox.emptyTitle")}
+            message={t("outbox.emptyMessage")}
+          />
         </ScreenScrollView>
       </Screen>
     );
@@ -55,7 +60,9 @@ export function OutboxScreen({ navigation }: RootScreenProps<"Outbox">): ReactEl
         keyExtractor={({ id }) => id}
         contentContainerStyle={styles.content}
         maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={<Notice tone="info" icon="shield-checkmark" message={t("outbox.savedOnPhone")} />}
+        ListHeaderComponent={
+          <Notice tone="info" icon="shield-checkmark" message={t("outbox.savedOnPhone")} />
+        }
         renderItem={({ item }) => (
           // The key keeps an open discard sheet from being recycled for another entry.
           <View key={item.id} style={styles.row}>
@@ -64,7 +71,13 @@ export function OutboxScreen({ navigation }: RootScreenProps<"Outbox">): ReactEl
         )}
       />
       <ActionBar>
-        <Button label={t("outbox.syncNow")} icon="sync" variant="outlined" isBusy={isSending} onPress={requestSync} />
+        <Button
+          label={t("outbox.syncNow")}
+          icon="sync"
+          variant="outlined"
+          isBusy={isSending}
+          onPress={requestSync}
+        />
       </ActionBar>
     </Screen>
   );

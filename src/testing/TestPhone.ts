@@ -1,0 +1,95 @@
+import { FakeApi } from "../../dev/api/FakeApi";
+import {
+  buildFollowUpContent,
+  buildLeadContent,
+  buildSaleContent,
+} from "../../dev/api/inputFactories";
+import { createFakeServices } from "../../dev/fakes/createFakeServices";
+import type { Account } from "../api/generated";
+import { createRuntime } from "../runtime";
+import { selectOutboxEntries } from "../store/outboxSlice";
+import { saveEntry } from "../store/outboxThunks";
+import { completeSignIn, signOut } from "../store/sessionThunks";
+import type { FollowUpInput, LeadInput } from "../sync/outboxEntry";
+
+export const SERVER_ERROR = { status: 500, code: "internal_error" } as const;
+export const MAX_BACKOFF_MS = 60_000;
+
+beforeEach(() => void jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+/** Runs pending requests and timers. The default covers a refetch and a write of the cache. */
+export async function runTimers(durationMs = 5_000) {
+  await jest.advanceTimersByTimeAsync(durationMs);
+}
+
+/** The data layer without React, on fake services and the in-memory API. */
+export class TestPhone {
+  readonly api = new FakeApi();
+  readonly services = createFakeServices(this.api.transport);
+  runtime = createRuntime(this.services);
+
+  get store() {
+    return this.runtime.store;
+  }
+
+  get state() {
+    return this.store.getState();
+  }
+
+  get entries() {
+    return selectOutboxEntries(this.state);
+  }
+
+  /** The IDs of the records that the server has created, in commit order. */
+  get createdIds() {
+    return [...this.api.database.creations.keys()];
+  }
+
+  async signIn(account: Partial<Account> = {}) {
+    await this.runtime.start();
+    await this.store.dispatch(completeSignIn(this.api.signIn(account)));
+    await runTimers();
+  }
+
+  async signOut() {
+    await this.store.dispatch(signOut());
+  }
+
+  setOnline(isOnline: boolean) {
+    this.services.connectivity.setOnline(isOnline);
+  }
+
+  /** Kills the app, which loses every write that was only scheduled. */
+  killApp() {
+    this.runtime.stop();
+    jest.clearAllTimers();
+    this.runtime = createRuntime(this.services);
+  }
+
+  async restartApp() {
+    this.killApp();
+    await this.runtime.start();
+  }
+
+  saveLead(overrides: Partial<LeadInput> = {}, replacedId?: string) {
+    return this.store.dispatch(
+      saveEntry(buildLeadContent(this.services.files, overrides), replacedId),
+    );
+  }
+
+  saveFollowUp(leadId: string, overrides: Partial<FollowUpInput> = {}) {
+    return this.store.dispatch(saveEntry(buildFollowUpContent(leadId, overrides)));
+  }
+
+  saveSale(leadId: string, size?: Parameters<typeof buildSaleContent>[2]) {
+    return this.store.dispatch(saveEntry(buildSaleContent(this.services.files, leadId, size)));
+  }
+}
+
+export async function createSignedInPhone({ isOnline = true } = {}) {
+  const phone = new TestPhone();
+  await phone.signIn();
+  phone.setOnline(isOnline);
+  return phone;
+}
