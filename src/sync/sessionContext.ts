@@ -31,17 +31,16 @@ export function createSessionContext(
   account: Account,
   signal: AbortSignal,
 ): SessionContext {
-  function addCleanup(cleanUp: () => void): void {
-    signal.addEventListener("abort", () => cleanUp());
-  }
+  const cleanups: (() => void)[] = [];
+  signal.addEventListener("abort", () => cleanups.forEach((cleanUp) => cleanUp()));
 
   return {
     ...storeContext,
     account,
     signal,
-    addCleanup,
+    addCleanup: (cleanUp) => void cleanups.push(cleanUp),
     addListener(predicate, effect) {
-      addCleanup(
+      cleanups.push(
         startListening({
           predicate: predicate as ActionPredicate,
           effect: async (action) => void (await effect(action as Parameters<typeof effect>[0])),
