@@ -41,7 +41,9 @@ export function TyreDiagram({ vehicleType, wheelCount, renderTyre }: Props): Rea
         isInner: index > 0 && index < slots.length - 1,
         hasCaption: hasCaptions,
       };
-      return <Fragment key={slot.position}>{renderTyre(placement, allSlots.indexOf(slot))}</Fragment>;
+      return (
+        <Fragment key={slot.position}>{renderTyre(placement, allSlots.indexOf(slot))}</Fragment>
+      );
     });
     return (
       <View key={axleIndex} style={[styles.axle, { height, top: centerY - height / 2 }]}>

@@ -35,7 +35,14 @@ interface Props {
 }
 
 /** One tyre of a TyreDiagram. Its caption is part of the touch target. */
-export function TyreMarker({ placement, condition, treadMm, isSelected, isInvalid, onPress }: Props): ReactElement {
+export function TyreMarker({
+  placement,
+  condition,
+  treadMm,
+  isSelected,
+  isInvalid,
+  onPress,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { slot, dimensions, side, isInner, hasCaption } = placement;
   const name = getTyreLabel(slot);

@@ -33,7 +33,13 @@ interface Props {
   isInvalid?: boolean;
 }
 
-export function TyreShape({ dimensions, condition, treadMm, isSelected, isInvalid }: Props): ReactElement {
+export function TyreShape({
+  dimensions,
+  condition,
+  treadMm,
+  isSelected,
+  isInvalid,
+}: Props): ReactElement {
   const { width, height } = dimensions;
   const canvas = { width: width + 2 * MARGIN, height: height + 2 * MARGIN };
   const appearance = condition && CONDITION_APPEARANCE[condition];
@@ -61,7 +67,12 @@ export function TyreShape({ dimensions, condition, treadMm, isSelected, isInvali
           stroke={appearance ? "none" : unmarkedColor}
           strokeWidth={1.5}
         />
-        <Path d={buildGroovePath(dimensions)} stroke={contentColor} strokeOpacity={0.5} strokeWidth={1.5} />
+        <Path
+          d={buildGroovePath(dimensions)}
+          stroke={contentColor}
+          strokeOpacity={0.5}
+          strokeWidth={1.5}
+        />
       </Svg>
       <View style={styles.content}>
         <Icon name={appearance?.icon ?? "help"} size={16} color={contentColor} />

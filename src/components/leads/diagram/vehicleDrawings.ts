@@ -37,7 +37,10 @@ function buildAxle(centerY: number, tyre = STANDARD_TYRE, gap = 40): AxleGeometr
   return { centerY, gap, tyre };
 }
 
-const LIGHT_VEHICLE_DRAWINGS: Record<Exclude<VehicleType, "truck">, Omit<VehicleDrawing, "hasCaptions">> = {
+const LIGHT_VEHICLE_DRAWINGS: Record<
+  Exclude<VehicleType, "truck">,
+  Omit<VehicleDrawing, "hasCaptions">
+> = {
   two_wheeler: {
     height: 228,
     axles: [buildAxle(34, NARROW_TYRE), buildAxle(196, NARROW_TYRE)],

@@ -1,0 +1,63 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { TyreCondition } from "../../../api/generated";
+import type { LeadForm } from "../../../hooks/leads/useLeadForm";
+import { useTreadText } from "../../../hooks/leads/useTyreConditions";
+import type { TyreValues } from "../../../utils/leads/leadForm";
+import { TYRE_CONDITIONS } from "../../../utils/leads/leadOptions";
+import { AppText } from "../../common/AppText";
+import { WrapRow } from "../../common/WrapRow";
+import { ChoiceTile } from "../../forms/ChoiceTile";
+import { TextField } from "../../forms/TextField";
+import { CONDITION_APPEARANCE } from "../leadAppearance";
+
+interface Props {
+  form: LeadForm;
+  index: number;
+  label?: string;
+  condition: TyreCondition | null;
+  treadError?: string;
+  onChange: (changes: Partial<TyreValues>) => void;
+}
+
+/** The condition tiles and tread input of the selected tyre. */
+export function TyreEditor({
+  form,
+  index,
+  label,
+  condition,
+  treadError,
+  onChange,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const treadText = useTreadText(form, index);
+  return (
+    <>
+      <AppText variant="heading">{label}</AppText>
+      <WrapRow role="radiogroup" aria-label={label}>
+        {TYRE_CONDITIONS.map((option) => (
+          <ChoiceTile
+            key={option}
+            label={t(`tyreConditions.${option}`)}
+            icon={CONDITION_APPEARANCE[option].icon}
+            iconTone={CONDITION_APPEARANCE[option].tone}
+            isInline
+            isSelected={option === condition}
+            onPress={() => onChange({ condition: option })}
+          />
+        ))}
+      </WrapRow>
+      <TextField
+        label={t("tyres.tread")}
+        placeholder={t("common.optional")}
+        inputMode="decimal"
+        enterKeyHint="done"
+        end={<AppText variant="caption">{t("tyres.treadUnit")}</AppText>}
+        value={treadText}
+        error={treadError}
+        onChangeText={(treadMm) => onChange({ treadMm })}
+      />
+    </>
+  );
+}
