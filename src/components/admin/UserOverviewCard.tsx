@@ -1,0 +1,54 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { UserDetail } from "../../api/generated";
+import { spacing } from "../../constants/theme";
+import { formatNumber } from "../../utils/formatValues";
+import { AppText } from "../common/AppText";
+import { CallButton } from "../common/CallButton";
+import { ListRow } from "../common/ListRow";
+import { RowGroup } from "../common/RowGroup";
+import { BadgeRow } from "./BadgeRow";
+import { UserAvatar } from "./UserAvatar";
+import { UserStatusBadge } from "./UserStatusBadge";
+
+export function UserOverviewCard({ user }: { user: UserDetail }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <RowGroup>
+      <ListRow
+        title={user.name}
+        start={<UserAvatar user={user} size={52} />}
+        end={<CallButton name={user.name} phone={user.phone} />}
+      >
+        <BadgeRow>
+          <UserStatusBadge status={user.status} />
+        </BadgeRow>
+      </ListRow>
+      {user.role !== "admin" && (
+        <View style={styles.counts}>
+          {user.role === "team_leader" && (
+            <Count value={user.expertCount} label={t("tabs.experts")} />
+          )}
+          <Count value={user.openLeadCount} label={t("users.openLeads")} />
+          <Count value={user.pendingSaleCount} label={t("users.pendingSales")} />
+        </View>
+      )}
+    </RowGroup>
+  );
+}
+
+function Count({ value, label }: { value: number; label: string }): ReactElement {
+  return (
+    <View accessible style={styles.count}>
+      <AppText variant="heading">{formatNumber(value)}</AppText>
+      <AppText variant="small">{label}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  counts: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md, paddingVertical: spacing.md },
+  count: { flexGrow: 1, maxWidth: "100%" },
+});
