@@ -1,10 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { type SetupStatus, useListTerritoriesQuery } from "../../api/generated";
+import type { SetupStatus } from "../../api/generated";
 import { colors, spacing } from "../../constants/theme";
+import { useOpenSetupStep } from "../../hooks/admin/useOpenSetupStep";
 import { getNextSetupStep, SETUP_STEPS, type SetupStep } from "../../utils/admin/setupSteps";
 import { AppText } from "../common/AppText";
 import { Badge } from "../common/Badge";
@@ -16,23 +16,9 @@ import { SetupProgress } from "./SetupProgress";
 /** The steps from an empty database to a working programme, with a button for the next one. */
 export function SetupChecklist({ status }: { status: SetupStatus }): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openStep = useOpenSetupStep();
   const nextStep = getNextSetupStep(status);
-  const territories = useListTerritoriesQuery(
-    { limit: 1 },
-    { skip: nextStep !== "hasDefaultDealer" },
-  );
   if (!nextStep) return null;
-
-  const territoryId = territories.data?.items[0]?.id;
-  const actionsByStep: Record<SetupStep, () => unknown> = {
-    hasTerritory: () => navigation.navigate("TerritoryForm"),
-    hasTeamLeader: () => navigation.navigate("NewUser", { role: "team_leader" }),
-    hasDealer: () => navigation.navigate("NewUser", { role: "dealer" }),
-    hasDealerMapping: () => navigation.navigate("Tabs", { screen: "DealerMappingTab" }),
-    hasDefaultDealer: () =>
-      territoryId ? navigation.navigate("TerritoryForm", { territoryId }) : territories.refetch(),
-  };
   return (
     <Card>
       <SetupProgress status={status} />
@@ -42,8 +28,7 @@ export function SetupChecklist({ status }: { status: SetupStatus }): ReactElemen
       <Button
         label={t(`setup.steps.${nextStep}`)}
         icon="arrow-forward"
-        isBusy={territories.isLoading}
-        onPress={actionsByStep[nextStep]}
+        onPress={() => openStep(nextStep)}
         style={styles.button}
       />
     </Card>
