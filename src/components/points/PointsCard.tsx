@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import type { PointsSummary } from "../../api/generated";
 import { colors, radii, spacing } from "../../constants/theme";
 import { useAccount } from "../../hooks/sync/useAccount";
 import { formatNumber, formatSignedNumber } from "../../utils/formatValues";
@@ -12,7 +13,7 @@ import { Icon } from "../common/Icon";
 import { Touchable } from "../common/Touchable";
 
 interface Props {
-  summary: { balance: number; monthPoints: number; pendingPoints: number };
+  summary: PointsSummary;
   onPress?: () => void;
 }
 
