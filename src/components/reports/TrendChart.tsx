@@ -1,0 +1,104 @@
+import type { ReactElement } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+
+import type { TrendBucket } from "../../api/generated";
+import { colors, radii, spacing, tones, typography } from "../../constants/theme";
+import { formatNumber } from "../../utils/formatValues";
+import { getAxisTicks } from "../../utils/reports/chartAxis";
+import { AppText } from "../common/AppText";
+import { Direction } from "../common/Direction";
+
+const PLOT_HEIGHT = 120;
+/** Above this bucket count, only the first and last buckets are labelled. */
+const MAX_LABEL_COUNT = 5;
+
+export const SERIES_COLORS = { leadCount: colors.outline, wonCount: tones.success.color };
+
+interface Props {
+  buckets: TrendBucket[];
+  /** One axis label per bucket. */
+  labels: string[];
+  selectedIndex: number;
+  onSelect: (index: number) => void;
+}
+
+/** Paired bars of new and won leads. Screen readers use the stepper in TrendCard instead. */
+export function TrendChart({ buckets, labels, selectedIndex, onSelect }: Props): ReactElement {
+  const counts = buckets.flatMap(({ leadCount, wonCount }) => [leadCount, wonCount]);
+  const ticks = getAxisTicks(Math.max(...counts));
+  const hasAllLabels = labels.length <= MAX_LABEL_COUNT;
+
+  function renderBar(bucket: TrendBucket, series: keyof typeof SERIES_COLORS): ReactElement {
+    const height = Math.ceil((bucket[series] / ticks[0]) * PLOT_HEIGHT);
+    return <View style={[styles.bar, { backgroundColor: SERIES_COLORS[series], height }]} />;
+  }
+
+  return (
+    <View aria-hidden>
+      <Direction direction="ltr" style={styles.chart}>
+        <View style={styles.ticks}>
+          {ticks.map((tick) => (
+            <AppText key={tick} variant="small">
+              {formatNumber(tick)}
+            </AppText>
+          ))}
+        </View>
+        <View style={styles.fill}>
+          <View style={styles.gridLines}>
+            {ticks.map((tick) => (
+              <View key={tick} style={styles.gridLine} />
+            ))}
+          </View>
+          <View style={styles.plot}>
+            {buckets.map((bucket, index) => (
+              <Pressable
+                key={bucket.startDate}
+                tabIndex={-1}
+                onPress={() => onSelect(index)}
+                style={[styles.column, index === selectedIndex && styles.selected]}
+              >
+                {renderBar(bucket, "leadCount")}
+                {renderBar(bucket, "wonCount")}
+              </Pressable>
+            ))}
+          </View>
+          <View style={styles.labels}>
+            {(hasAllLabels ? labels : [labels[0], labels.at(-1)]).map((label, index) => (
+              <AppText key={index} variant="small" isCentered style={hasAllLabels && styles.fill}>
+                {label}
+              </AppText>
+            ))}
+          </View>
+        </View>
+      </Direction>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { flexDirection: "row", gap: spacing.sm, paddingTop: spacing.md },
+  fill: { flex: 1 },
+  ticks: {
+    alignItems: "flex-end",
+    height: PLOT_HEIGHT + typography.small.lineHeight,
+    justifyContent: "space-between",
+    marginTop: -typography.small.lineHeight / 2,
+  },
+  gridLines: {
+    height: PLOT_HEIGHT + 1,
+    justifyContent: "space-between",
+    position: "absolute",
+    width: "100%",
+  },
+  gridLine: { backgroundColor: colors.divider, height: 1 },
+  plot: { flexDirection: "row", height: PLOT_HEIGHT },
+  column: { alignItems: "flex-end", flex: 1, flexDirection: "row", justifyContent: "center" },
+  selected: {
+    backgroundColor: tones.primary.tint,
+    borderTopEndRadius: radii.control / 2,
+    borderTopStartRadius: radii.control / 2,
+    boxShadow: `0 3px 0 ${colors.primary}`,
+  },
+  bar: { borderTopEndRadius: 3, borderTopStartRadius: 3, maxWidth: 24, width: "38%" },
+  labels: { flexDirection: "row", justifyContent: "space-between", paddingTop: 6 },
+});
