@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { ScreenSlotsContext } from "../components/common/Screen";
 import { SyncBanner } from "../components/sync/SyncBanner";
 import { useAccount } from "../hooks/sync/useAccount";
+import { useOutboxErrorToast } from "../hooks/sync/useOutboxErrorToast";
 import { TabBar } from "./TabBar";
 import { TabHeaderActions } from "./TabHeaderActions";
 import { TAB_NAMES_BY_ROLE, TABS } from "./tabs";
@@ -15,6 +16,7 @@ const TAB_SLOTS = { banner: <SyncBanner />, headerActions: <TabHeaderActions /> 
 
 export function TabNavigator(): ReactElement {
   const { role } = useAccount();
+  useOutboxErrorToast();
   return (
     <ScreenSlotsContext value={TAB_SLOTS}>
       <Tabs.Navigator
