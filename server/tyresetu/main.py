@@ -1,9 +1,11 @@
+import sys
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES
+from uvicorn.config import STARTUP_FAILURE
 
 from tyresetu.account.router import router as account_router
 from tyresetu.adapters import Adapters, create_production_adapters
@@ -104,6 +106,8 @@ def create_production_app() -> FastAPI:
     try:
         settings = load_settings()
     except SettingsError as error:
-        raise SystemExit(str(error)) from None
+        print(error, file=sys.stderr)
+        # After any other exit status, Uvicorn would restart the worker process indefinitely.
+        sys.exit(STARTUP_FAILURE)
     configure_logging(settings.log_level)
     return create_app(settings, create_production_adapters(settings))

@@ -2,6 +2,7 @@ import re
 from pathlib import Path
 
 import pytest
+from uvicorn.config import STARTUP_FAILURE
 
 from tyresetu.core.settings import Settings, load_settings
 from tyresetu.main import create_production_app
@@ -23,16 +24,21 @@ def set_environment(environment, monkeypatch):
         monkeypatch.setenv(name, value)
 
 
+def read_start_up_error(capsys):
+    with pytest.raises(SystemExit):
+        create_production_app()
+    return capsys.readouterr().err
+
+
 def test_smtp_uses_starttls_by_default():
     assert load_settings().smtp_security == "starttls"
 
 
 @pytest.mark.parametrize("name", REQUIRED_VARIABLES)
-def test_production_entry_names_a_missing_setting(monkeypatch, name):
+def test_production_entry_names_a_missing_setting(monkeypatch, capsys, name):
     monkeypatch.delenv(name)
 
-    with pytest.raises(SystemExit, match=f"{name} is not set"):
-        create_production_app()
+    assert f"{name} is not set" in read_start_up_error(capsys)
 
 
 @pytest.mark.parametrize(
@@ -52,28 +58,32 @@ def test_production_entry_names_a_missing_setting(monkeypatch, name):
         ("SMS_BODY_TEMPLATE", "{code}" + "a" * 155),
     ],
 )
-def test_production_entry_names_an_invalid_setting(monkeypatch, name, value):
+def test_production_entry_names_an_invalid_setting(monkeypatch, capsys, name, value):
     monkeypatch.setenv(name, value)
 
-    with pytest.raises(SystemExit, match=name):
-        create_production_app()
+    assert name in read_start_up_error(capsys)
 
 
-def test_production_entry_names_an_unusable_media_directory(monkeypatch, tmp_path):
+def test_production_entry_names_an_unusable_media_directory(monkeypatch, capsys, tmp_path):
     (tmp_path / "file").touch()
     monkeypatch.setenv("MEDIA_DIRECTORY", str(tmp_path / "file"))
 
-    with pytest.raises(SystemExit, match="MEDIA_DIRECTORY"):
-        create_production_app()
+    assert "MEDIA_DIRECTORY" in read_start_up_error(capsys)
 
 
-def test_settings_error_does_not_print_the_value(monkeypatch):
+def test_settings_error_does_not_print_the_value(monkeypatch, capsys):
     monkeypatch.setenv("SECRET_KEY", "too-short-secret")
+
+    assert "too-short-secret" not in read_start_up_error(capsys)
+
+
+def test_exit_status_stops_the_uvicorn_supervisor(monkeypatch):
+    monkeypatch.delenv("SECRET_KEY")
 
     with pytest.raises(SystemExit) as error:
         create_production_app()
 
-    assert "too-short-secret" not in str(error.value)
+    assert error.value.code == STARTUP_FAILURE
 
 
 def test_every_setting_is_documented():
