@@ -3,27 +3,16 @@
 import pytest
 from httpx2 import ASGITransport, AsyncClient
 
-from tests.support.database import create_temporary_database, delete_all_rows
+from tests.support.application import create_test_adapters, reset_app
+from tests.support.database import create_temporary_database
 from tests.support.factories import Factory
-from tests.support.fakes import FakeClock, FakeSmsSender
+from tests.support.fakes import FakeClock
 from tests.support.sales import SalesDriver
-from tyresetu.adapters import Adapters
-from tyresetu.adapters.media_storage import DirectoryMediaStorage
 from tyresetu.authorization.tokens import Registrant, issue_registration_token, issue_user_token
 from tyresetu.core.settings import Settings
 from tyresetu.main import create_app
 from tyresetu.migrations import upgrade_database
 from tyresetu.models import Role
-from tyresetu.notifications.push_service import DatabasePushService
-
-
-def create_test_adapters(settings, clock):
-    return Adapters(
-        clock=clock,
-        sms_sender=FakeSmsSender(),
-        media_storage=DirectoryMediaStorage(settings.media_directory),
-        push_service=DatabasePushService(clock),
-    )
 
 
 @pytest.fixture(scope="session")
@@ -72,10 +61,7 @@ def adapters(settings, clock):
 
 @pytest.fixture
 async def app(running_app, settings, adapters):
-    await delete_all_rows(running_app.state.session_factory)
-    running_app.state.settings = settings
-    running_app.state.adapters = adapters
-    return running_app
+    return await reset_app(running_app, settings, adapters)
 
 
 @pytest.fixture

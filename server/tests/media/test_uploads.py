@@ -189,3 +189,19 @@ async def test_registration_token_cannot_upload_a_pdf(create_client):
     response = await post_file(create_client(Registrant("+919876500011")), build_pdf())
 
     assert_error(response, 422, "photo_required")
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+@pytest.mark.filterwarnings("ignore::Warning:PIL")
+async def test_corrupted_image_causes_no_server_error(client, image_format):
+    random = Random(image_format)
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    valid_content = encode_image(Image.new("RGB", (16, 16)), image_format, exif=exif)
+
+    for _ in range(30):
+        content = bytearray(valid_content)
+        content[random.randrange(min(len(content), 256))] = random.randrange(256)
+        response = await post_file(client, bytes(content))
+
+        assert response.status_code < 500, content.hex()
