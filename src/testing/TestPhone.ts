@@ -23,11 +23,20 @@ export async function runTimers(durationMs = 5_000) {
   await jest.advanceTimersByTimeAsync(durationMs);
 }
 
+/** Once `process` is killed, the methods of `service` have no effect and never return. */
+function bindToProcess<Service extends object>(service: Service, process: { isRunning: boolean }) {
+  return new Proxy(service, {
+    get: (target, name) =>
+      process.isRunning ? target[name].bind(target) : () => new Promise(() => {}),
+  });
+}
+
 /** The data layer without React, on fake services and the in-memory API. */
 export class TestPhone {
   readonly api = new FakeApi();
   readonly services = createFakeServices(this.api.transport);
-  runtime = createRuntime(this.services);
+  private process = { isRunning: true };
+  runtime = this.launchRuntime();
 
   get store() {
     return this.runtime.store;
@@ -62,9 +71,20 @@ export class TestPhone {
 
   /** Kills the app, which loses every write that was only scheduled. */
   killApp() {
+    this.process.isRunning = false;
     this.runtime.stop();
     jest.clearAllTimers();
-    this.runtime = createRuntime(this.services);
+    this.process = { isRunning: true };
+    this.runtime = this.launchRuntime();
+  }
+
+  private launchRuntime() {
+    return createRuntime({
+      ...this.services,
+      files: bindToProcess(this.services.files, this.process),
+      keyValueStorage: bindToProcess(this.services.keyValueStorage, this.process),
+      tokenStorage: bindToProcess(this.services.tokenStorage, this.process),
+    });
   }
 
   async restartApp() {
@@ -92,4 +112,8 @@ export async function createSignedInPhone({ isOnline = true } = {}) {
   await phone.signIn();
   phone.setOnline(isOnline);
   return phone;
+}
+
+export function throwStorageError() {
+  throw new Error("disk I/O error");
 }
