@@ -1,4 +1,10 @@
-import { createSelector, createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
+import {
+  createSelector,
+  createSlice,
+  original,
+  weakMapMemoize,
+  type PayloadAction,
+} from "@reduxjs/toolkit";
 
 import type { LeadDetail } from "../api/generated";
 import { addFollowUp, addSale } from "../sync/leadChanges";
@@ -66,9 +72,9 @@ export const { selectCachedLeads, selectCachedLeadsById, selectIsLeadCacheFilled
   leadCacheSlice.selectors;
 
 /** redux-persist stores each field of a slice as JSON within JSON. */
-function getStoredByteCount(lead: LeadDetail): number {
-  return new TextEncoder().encode(JSON.stringify(JSON.stringify(lead))).length;
-}
+const getStoredByteCount = weakMapMemoize(
+  (lead: LeadDetail) => new TextEncoder().encode(JSON.stringify(JSON.stringify(lead))).length,
+);
 
 /** Returns the newest of `leads` that fit in `MAX_STORED_BYTES`. */
 export function limitStoredLeads(leads: LeadDetail[]): LeadDetail[] {

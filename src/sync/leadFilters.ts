@@ -1,4 +1,6 @@
 /** The filters of `GET /leads`, for leads that are on the phone. */
+import { weakMapMemoize } from "@reduxjs/toolkit";
+
 import type { LeadStatus, LeadSummary } from "../api/generated";
 import type { LeadFilters } from "../api/pagedApi";
 import { getIndiaDate, getToday } from "../utils/dates";
@@ -16,9 +18,9 @@ function normalizeSearchText(text: string): string {
 }
 
 /** A normalised query has no space, so it never matches across two fields. */
-function getSearchText({ customerName, customerPhone, regNumber }: LeadSummary): string {
-  return [customerName, customerPhone, regNumber].map(normalizeSearchText).join(" ");
-}
+const getSearchText = weakMapMemoize(({ customerName, customerPhone, regNumber }: LeadSummary) =>
+  [customerName, customerPhone, regNumber].map(normalizeSearchText).join(" "),
+);
 
 export function createLeadPredicate(filters: LeadFilters): (lead: LeadSummary) => boolean {
   const { search, status, isClosed, category, from, to, expertId, needsDealer, followUp } = filters;

@@ -1,7 +1,7 @@
 /** Selectors that combine the outbox with cached server data. */
-import { createSelector } from "@reduxjs/toolkit";
+import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 
-import type { Dashboard } from "../api/generated";
+import type { Dashboard, LeadDetail } from "../api/generated";
 import type { LeadFilters } from "../api/pagedApi";
 import { selectCachedLeads, selectCachedLeadsById } from "../store/leadCacheSlice";
 import { selectEntriesByLead, selectOutboxEntries } from "../store/outboxSlice";
@@ -32,8 +32,11 @@ export const selectModifiedLeads = createSelector(
   },
 );
 
+/** An unchanged lead keeps its item, and with it its memoised search text. */
+const toCachedLeadItem = weakMapMemoize(toSyncedItem<LeadDetail>);
+
 export const selectCachedLeadItems = createSelector([selectCachedLeads], (leads) =>
-  leads.map(toSyncedItem),
+  leads.map((lead) => toCachedLeadItem(lead)),
 );
 
 export const selectUnsyncedSales = createSelector(
