@@ -16,6 +16,7 @@ from tyresetu.core.inputs import normalize_phone, normalize_required_text
 from tyresetu.core.limits import MAX_NAME_LENGTH
 from tyresetu.core.settings import SettingsError, load_settings
 from tyresetu.customers import service as customer_service
+from tyresetu.jobs.broker import create_broker_queue
 from tyresetu.migrations import upgrade_database
 from tyresetu.models import Role
 from tyresetu.transactions import open_transaction
@@ -58,7 +59,10 @@ def run_operation(operation: Callable[[ServiceContext], Awaitable[str]]) -> None
 @app.command()
 def migrate() -> None:
     """Create or upgrade the database schema."""
-    upgrade_database(load_settings().database_url)
+    settings = load_settings()
+    upgrade_database(settings.database_url)
+    if not settings.celery_broker_url:
+        create_broker_queue(settings.database_url)
     typer.echo("The database schema is up to date.")
 
 
@@ -93,6 +97,8 @@ def erase_customer(phone: PhoneOption) -> None:
 
     async def erase_customer_leads(context: ServiceContext) -> str:
         lead_count = await customer_service.erase_customer(context, phone)
+        if lead_count == 0:
+            return f"No lead has the phone number {phone}."
         return f"Erased the customer from {lead_count} lead(s)."
 
     run_operation(erase_customer_leads)

@@ -6,12 +6,14 @@ from tyresetu.account.schemas import Account
 from tyresetu.audit_log.service import apply_changes
 from tyresetu.auth.service import sign_out
 from tyresetu.context import ServiceContext
+from tyresetu.leads.versions import touch_leads_of_user
 from tyresetu.live_updates.publisher import publish_event
 from tyresetu.live_updates.schemas import LiveEventType
 from tyresetu.media.deletion import delete_media
 from tyresetu.models import (
     AuditEvent,
     AuditEventType,
+    DealerMapping,
     Media,
     Notification,
     OtpChallenge,
@@ -20,7 +22,13 @@ from tyresetu.models import (
     User,
     UserStatus,
 )
-from tyresetu.users.queries import TeamLeader, build_shop_detail, find_shop, select_user_profiles
+from tyresetu.users.queries import (
+    TeamLeader,
+    build_mapping_filter,
+    build_shop_detail,
+    find_shop,
+    select_user_profiles,
+)
 from tyresetu.users.reassignment import release_role
 from tyresetu.users.rules import lock_user
 from tyresetu.users.schemas import UserFields
@@ -48,10 +56,12 @@ async def delete_account(context: ServiceContext, actor: User | None, user_id: U
     user = await lock_user(session, user_id)
     phone = user.phone
     await release_role(context, actor, user)
+    await touch_leads_of_user(context, user)
     await sign_out(context, user)
 
     apply_changes(context, actor, user, status=UserStatus.INACTIVE)
     user.name, user.phone, user.deleted_at = DELETED_USER_NAME, None, context.now
+    await session.execute(delete(DealerMapping).where(build_mapping_filter(user.id)))
     await session.execute(delete(Notification).where(Notification.user_id == user.id))
     await session.execute(delete(OtpChallenge).where(OtpChallenge.phone == phone))
     await session.execute(

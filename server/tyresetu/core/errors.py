@@ -95,6 +95,7 @@ class ErrorCode(StrEnum):
     ALREADY_REGISTERED = auto(), 409, "The phone number already has an account"
     REGISTRATION_ALREADY_REVIEWED = auto(), 409, "The registration is already decided"
     REGISTRATION_NOT_APPROVED = auto(), 409, "The expert's registration is not approved"
+    SELF_REVIEW_CONFLICT = auto(), 409, "The new leader would review their own lead or sale"
     SUCCESSOR_REQUIRED = auto(), 422, "A team leader who has experts needs a successor"
     INVALID_TEAM_LEADER = auto(), 422, "The id does not name an active team leader"
     INVALID_DEALER = auto(), 422, "The id does not name an active dealer"

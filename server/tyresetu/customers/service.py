@@ -1,4 +1,6 @@
-from sqlalchemy import delete, select, union, update
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, select, union, update
 
 from tyresetu.context import ServiceContext
 from tyresetu.core.errors import ApiError, ErrorCode
@@ -52,18 +54,23 @@ async def erase_customer(context: ServiceContext, phone: str) -> int:
             .values({text_column: ERASED_TEXT})
         )
     await session.execute(delete(Notification).where(Notification.lead_id.in_(lead_ids)))
+    await delete_media(context, build_customer_media_filter(lead_ids))
+    return len(leads)
 
+
+def build_customer_media_filter(lead_ids: list[UUID]) -> ColumnElement[bool]:
+    events = select(LeadEvent).where(LeadEvent.lead_id.in_(lead_ids)).subquery()
+    participant_ids = union(select(events.c.actor_id), select(events.c.dealer_id))
     media_ids = union(
         select(Lead.vehicle_photo_id).where(Lead.id.in_(lead_ids)),
-        select(SaleMedia.media_id).where(SaleMedia.sale_id.in_(sale_ids)),
+        select(SaleMedia.media_id).join(Sale).where(Sale.lead_id.in_(lead_ids)),
+        # A replaced photo or the invoice of a refused sale has no link to its lead. Deleting an
+        # unrelated upload with them is harmless: a phone repeats one that a queued record needs.
+        select(Media.id)
+        .where(Media.attached_at.is_(None), Media.uploader_id.in_(participant_ids))
+        .correlate(None),
     )
-    # An upload repeated after a lost response leaves an unattached copy of the same content.
-    content_hashes = select(Media.content_hash).where(Media.id.in_(media_ids)).correlate(None)
-    is_customer_media = Media.content_hash.in_(content_hashes) & (
-        Media.id.in_(media_ids) | Media.attached_at.is_(None)
-    )
-    await delete_media(context, is_customer_media & Media.id.not_in(select(Shop.photo_id)))
-    return len(leads)
+    return Media.id.in_(media_ids) & Media.id.not_in(select(Shop.photo_id))
 
 
 async def anonymize_lead(context: ServiceContext, lead: Lead) -> None:

@@ -16,10 +16,10 @@ from tyresetu.dealer_mappings.schemas import (
 from tyresetu.live_updates.publisher import publish_event
 from tyresetu.live_updates.schemas import LiveEventType
 from tyresetu.models import AuditEventType, DealerMapping, Role, Territory, User
+from tyresetu.users.queries import TeamLeader, build_mapping_filter
 from tyresetu.users.rules import get_active_user, lock_administration
 
 Dealer = aliased(User, name="dealer")
-TeamLeader = aliased(User, name="team_leader")
 
 
 def select_mappings(**filters: object) -> Select[*tuple[Any, ...]]:
@@ -96,8 +96,7 @@ async def deactivate_mappings(
     context: ServiceContext, actor: User | None, user: User
 ) -> list[DealerMapping]:
     """Deactivate and return the active mappings of a dealer or team leader."""
-    involves_user = (DealerMapping.dealer_id == user.id) | (DealerMapping.team_leader_id == user.id)
-    statement = select(DealerMapping).where(DealerMapping.active, involves_user)
+    statement = select(DealerMapping).where(DealerMapping.active, build_mapping_filter(user.id))
     mappings = list(await context.session.scalars(statement))
     for mapping in mappings:
         await set_mapping_active(context, actor, mapping, active=False)

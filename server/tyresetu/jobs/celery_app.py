@@ -7,15 +7,14 @@ import asyncio
 import logging
 from collections.abc import Awaitable, Callable
 
-import psycopg
 from celery import Celery, signals
 
 from tyresetu.adapters import Adapters
 from tyresetu.context import ServiceContext
-from tyresetu.core.database import build_driver_url
 from tyresetu.core.logging import configure_logging
 from tyresetu.core.settings import Settings
 from tyresetu.jobs import cleanup, notifications, pdf_previews
+from tyresetu.jobs.broker import QUEUE_NAME, build_broker_url
 from tyresetu.transactions import open_transaction
 
 logger = logging.getLogger(__name__)
@@ -46,11 +45,13 @@ def create_celery_app(settings: Settings, adapters: Adapters) -> Celery:
         # The default scheduler keeps its state in a file in the working directory.
         beat_scheduler="celery.beat:Scheduler",
         broker_connection_max_retries=None,
+        broker_url=settings.celery_broker_url or build_broker_url(settings.database_url),
+        task_default_queue=QUEUE_NAME,
         task_ignore_result=True,
         worker_concurrency=2,
-        worker_prefetch_multiplier=1,
     )
-    configure_broker(app, settings)
+    if not settings.celery_broker_url:
+        app.conf.broker_transport_options = {"pool_pre_ping": True}
     for job, interval_seconds in INTERVAL_SECONDS_BY_JOB.items():
         register_job(app, job, interval_seconds, settings, adapters)
 
@@ -62,23 +63,6 @@ def create_celery_app(settings: Settings, adapters: Adapters) -> Celery:
 
     signals.setup_logging.connect(configure_worker_logging, weak=False)
     return app
-
-
-def configure_broker(app: Celery, settings: Settings) -> None:
-    if settings.celery_broker_url:
-        app.conf.broker_url = settings.celery_broker_url
-        return
-    driver_url = build_driver_url(settings.database_url).render_as_string(hide_password=False)
-    app.conf.broker_url = f"sqla+{driver_url}"
-    app.conf.broker_transport_options = {"pool_pre_ping": True}
-
-    def create_broker_tables(**_: object) -> None:
-        # The transport creates its tables on first use, which fails if two workers do so at once.
-        with psycopg.connect(settings.database_url) as database, app.connection() as broker:
-            database.execute("SELECT pg_advisory_xact_lock(hashtext('tyresetu.broker'))")
-            broker.default_channel.queue_declare(app.conf.task_default_queue)
-
-    signals.worker_init.connect(create_broker_tables, weak=False)
 
 
 def register_job(

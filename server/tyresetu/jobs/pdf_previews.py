@@ -1,11 +1,17 @@
-from anyio import BrokenWorkerProcess, fail_after, to_process
+import logging
+import sys
+from subprocess import CalledProcessError
+
+from anyio import fail_after, run_process
 from sqlalchemy import select
 
 from tyresetu.context import ServiceContext
-from tyresetu.jobs.pdf_rendering import render_first_page
+from tyresetu.media.images import decode_photo, encode_thumbnail
 from tyresetu.models import Media, MediaVariant, PreviewStatus
 
 RENDER_TIMEOUT_SECONDS = 30
+
+logger = logging.getLogger(__name__)
 
 
 async def render_pdf_previews(context: ServiceContext) -> bool:
@@ -24,19 +30,23 @@ async def render_pdf_previews(context: ServiceContext) -> bool:
     if media is None:
         return False
     content = await storage.read_file(media.id, MediaVariant.ORIGINAL)
-    images = await render_in_child_process(content) if content else None
-    if images:
-        preview, thumbnail = images
+    preview = await render_in_child_process(content) if content else None
+    if preview:
+        thumbnail = encode_thumbnail(decode_photo(preview))
         await storage.write_file(media.id, MediaVariant.PREVIEW, preview)
         await storage.write_file(media.id, MediaVariant.THUMBNAIL, thumbnail)
-    media.preview_status = PreviewStatus.READY if images else PreviewStatus.FAILED
+        media.preview_status = PreviewStatus.READY
+    else:
+        logger.warning("Cannot render the PDF of media_id=%s", media.id)
+        media.preview_status = PreviewStatus.FAILED
     return True
 
 
-async def render_in_child_process(content: bytes) -> tuple[bytes, bytes] | None:
+async def render_in_child_process(content: bytes) -> bytes | None:
     """Isolate PDFium, which is not thread-safe and can hang or crash on a malformed upload."""
+    command = [sys.executable, "-m", "tyresetu.jobs.pdf_rendering"]
     try:
         with fail_after(RENDER_TIMEOUT_SECONDS):
-            return await to_process.run_sync(render_first_page, content, cancellable=True)
-    except (TimeoutError, BrokenWorkerProcess):
+            return (await run_process(command, input=content)).stdout
+    except (TimeoutError, CalledProcessError):
         return None

@@ -1,18 +1,23 @@
-"""Runs in a child process, so it imports nothing that needs the database."""
+"""Reads a PDF from standard input and writes its first page to standard output as a JPEG.
+
+Exits with a non-zero status if the PDF is encrypted or corrupt.
+"""
+
+import sys
 
 import pypdfium2
 
-from tyresetu.media.images import PHOTO_EDGE_PIXELS, encode_jpeg, encode_thumbnail
+from tyresetu.media.images import PHOTO_EDGE_PIXELS, encode_jpeg
 
 
-def render_first_page(content: bytes) -> tuple[bytes, bytes] | None:
-    """Return the page as JPEG preview and thumbnail, or None for an encrypted or corrupt PDF."""
-    try:
-        with pypdfium2.PdfDocument(content) as document:
-            document.init_forms()
-            page = document[0]
-            scale = PHOTO_EDGE_PIXELS / max(page.get_size())
-            image = page.render(scale=scale).to_pil().convert("RGB")
-    except (pypdfium2.PdfiumError, ValueError):
-        return None
-    return encode_jpeg(image), encode_thumbnail(image)
+def render_first_page(content: bytes) -> bytes:
+    with pypdfium2.PdfDocument(content) as document:
+        # Without this, the values of a fillable invoice are not drawn.
+        document.init_forms()
+        page = document[0]
+        bitmap = page.render(scale=PHOTO_EDGE_PIXELS / max(page.get_size()))
+        return encode_jpeg(bitmap.to_pil().convert("RGB"))
+
+
+if __name__ == "__main__":
+    sys.stdout.buffer.write(render_first_page(sys.stdin.buffer.read()))

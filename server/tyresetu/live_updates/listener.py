@@ -24,7 +24,7 @@ async def run_listener(database_url: str) -> AsyncIterator[LiveHub]:
     """Yield a hub once the first connection attempt has ended, whether or not it succeeded."""
     hub = LiveHub()
     first_attempt_ended = asyncio.Event()
-    task = asyncio.create_task(_forward_events(database_url, hub, first_attempt_ended))
+    task = asyncio.create_task(forward_events(database_url, hub, first_attempt_ended))
     try:
         await first_attempt_ended.wait()
         yield hub
@@ -34,12 +34,12 @@ async def run_listener(database_url: str) -> AsyncIterator[LiveHub]:
             await task
 
 
-async def _forward_events(
+async def forward_events(
     database_url: str, hub: LiveHub, first_attempt_ended: asyncio.Event
 ) -> None:
     while True:
         try:
-            async with await _open_connection(database_url) as connection:
+            async with await open_connection(database_url) as connection:
                 await connection.execute(sql.SQL("LISTEN {}").format(sql.Identifier(CHANNEL)))
                 # PostgreSQL does not keep the events published while nothing was listening.
                 hub.broadcast_resync()
@@ -53,7 +53,7 @@ async def _forward_events(
         await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
 
-async def _open_connection(database_url: str) -> psycopg.AsyncConnection:
+async def open_connection(database_url: str) -> psycopg.AsyncConnection:
     # The connection sends no queries, so only TCP keepalives detect an unreachable server.
     return await psycopg.AsyncConnection.connect(
         database_url,

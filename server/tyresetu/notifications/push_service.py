@@ -100,14 +100,23 @@ class DatabasePushService:
     async def schedule_reminder(
         self, session: AsyncSession, *, lead_id: UUID, user_id: UUID, due_date: date | None
     ) -> None:
+        # A reminder that is sent but has not reached the phone is obsolete too.
+        delete_undelivered = (
+            delete(Notification)
+            .filter_by(lead_id=lead_id, type=NotificationType.FOLLOW_UP_DUE, acknowledged_at=None)
+            .cte()
+        )
         if due_date is None:
-            await session.execute(delete(Reminder).where(Reminder.lead_id == lead_id))
+            await session.execute(
+                delete(Reminder).filter_by(lead_id=lead_id).add_cte(delete_undelivered)
+            )
             return
         values = {"user_id": user_id, "due_date": due_date}
         await session.execute(
             insert(Reminder)
             .values(lead_id=lead_id, **values)
             .on_conflict_do_update(index_elements=[Reminder.lead_id], set_=values)
+            .add_cte(delete_undelivered)
         )
 
 

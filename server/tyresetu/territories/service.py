@@ -5,9 +5,10 @@ from sqlalchemy import func, select
 from tyresetu.audit_log.service import apply_changes, record_event
 from tyresetu.context import ServiceContext
 from tyresetu.core.errors import ApiError, ErrorCode
+from tyresetu.leads.versions import touch_open_leads
 from tyresetu.live_updates.publisher import publish_event
 from tyresetu.live_updates.schemas import LiveEventType
-from tyresetu.models import AuditEventType, Role, Territory, User, UserStatus
+from tyresetu.models import AuditEventType, Lead, Role, Territory, User, UserStatus
 from tyresetu.territories.schemas import TerritoryChanges, TerritoryInput
 from tyresetu.users.rules import get_active_user, lock_administration
 
@@ -39,6 +40,8 @@ async def update_territory(
     if territory is None:
         raise ApiError(ErrorCode.NOT_FOUND)
     await check_territory_fields(context, body, territory_id=territory_id)
+    if body.points_per_tyre not in (None, territory.points_per_tyre):
+        await touch_open_leads(context, Lead.territory_id == territory.id)
     apply_changes(context, actor, territory, **body.model_dump(exclude_unset=True))
     await publish_territory_event(context, territory)
 

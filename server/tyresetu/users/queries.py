@@ -24,6 +24,10 @@ def select_count(table: Any, *filters: SQLColumnExpression[bool]) -> ScalarSelec
     return select(func.count()).select_from(table).where(*filters).scalar_subquery()
 
 
+def build_mapping_filter(user_id: UUID | SQLColumnExpression[UUID]) -> SQLColumnExpression[bool]:
+    return (DealerMapping.team_leader_id == user_id) | (DealerMapping.dealer_id == user_id)
+
+
 def select_user_profiles(*entities: Any) -> Select[*tuple[Any, ...]]:
     """Select from users joined to their `Territory`, `TeamLeader` and `Shop`."""
     return (
@@ -50,11 +54,9 @@ SELECT_SUMMARIES = select_user_profiles(
     TeamLeader.name.label("team_leader_name"),
     Shop.shop_name,
     select_count(TeamMember, TeamMember.team_leader_id == User.id).label("expert_count"),
-    select_count(
-        DealerMapping,
-        DealerMapping.active,
-        (DealerMapping.team_leader_id == User.id) | (DealerMapping.dealer_id == User.id),
-    ).label("mapping_count"),
+    select_count(DealerMapping, DealerMapping.active, build_mapping_filter(User.id)).label(
+        "mapping_count"
+    ),
 ).where(User.deleted_at.is_(None))
 
 

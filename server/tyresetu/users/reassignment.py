@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, func, insert, literal, select, update
+from sqlalchemy import ColumnElement, case, exists, func, insert, literal, select, update
 
 from tyresetu.audit_log.service import apply_changes
 from tyresetu.context import ServiceContext
@@ -12,7 +12,7 @@ from tyresetu.leads.filters import IS_OPEN
 from tyresetu.leads.transitions import TRANSITIONS
 from tyresetu.live_updates.publisher import publish_event
 from tyresetu.live_updates.schemas import LiveEventType
-from tyresetu.models import Lead, LeadEvent, LeadEventType, Reminder, Role, User
+from tyresetu.models import Lead, LeadEvent, LeadEventType, Reminder, Role, Sale, SaleStatus, User
 from tyresetu.territories.service import clear_default_dealer
 from tyresetu.users.rules import get_active_user, is_last_admin
 
@@ -55,6 +55,7 @@ async def move_experts(
     expert_ids = [expert.id for expert in experts]
     previous_leader_ids = {expert.team_leader_id for expert in experts}
     await lock_leads(context, Lead.expert_id.in_(expert_ids))
+    await check_review_independence(context, team_leader_id, expert_ids)
     for expert in experts:
         apply_changes(context, actor, expert, team_leader_id=team_leader_id)
     await context.session.execute(
@@ -71,6 +72,22 @@ async def move_experts(
         LiveEventType.RESYNC,
         user_ids=[*expert_ids, *previous_leader_ids, team_leader_id],
     )
+
+
+async def check_review_independence(
+    context: ServiceContext, team_leader_id: UUID, expert_ids: list[UUID]
+) -> None:
+    """A promoted expert or dealer must not become the reviewer of their own leads or sales."""
+    has_own_lead = exists().where(
+        Lead.expert_id.in_(expert_ids), Lead.expert_id == team_leader_id, IS_OPEN
+    )
+    has_own_sale = exists().where(
+        Sale.expert_id.in_(expert_ids),
+        Sale.recorded_by_id == team_leader_id,
+        Sale.status == SaleStatus.PENDING,
+    )
+    if await context.session.scalar(select(has_own_lead | has_own_sale)):
+        raise ApiError(ErrorCode.SELF_REVIEW_CONFLICT)
 
 
 async def lock_leads(context: ServiceContext, lead_filter: ColumnElement[bool]) -> None:

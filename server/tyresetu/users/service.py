@@ -7,6 +7,7 @@ from tyresetu.auth.service import sign_out
 from tyresetu.context import ServiceContext
 from tyresetu.core.errors import ApiError, ErrorCode
 from tyresetu.core.search import build_search_text
+from tyresetu.leads.versions import touch_leads_of_user
 from tyresetu.live_updates.publisher import publish_account_event, publish_event
 from tyresetu.live_updates.schemas import LiveEventType
 from tyresetu.models import AuditEventType, Lead, Role, Sale, SaleStatus, User, UserStatus
@@ -53,6 +54,8 @@ async def update_user(
         await release_role(context, actor, user)
     if updated.team_leader_id and updated.team_leader_id != user.team_leader_id:
         await move_experts(context, actor, [user], updated.team_leader_id)
+    if (updated.name, updated.phone) != (user.name, user.phone):
+        await touch_leads_of_user(context, user)
     if updated.phone != user.phone:
         await sign_out(context, user)
     apply_changes(context, actor, user, **updated.model_dump(exclude={"team_leader_id"}))
