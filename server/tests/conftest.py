@@ -1,5 +1,7 @@
 """One database and one application serve the whole run; each test gets empty tables."""
 
+from functools import partial
+
 import pytest
 from httpx2 import ASGITransport, AsyncClient
 
@@ -10,6 +12,7 @@ from tests.support.fakes import FakeClock
 from tests.support.sales import SalesDriver
 from tyresetu.authorization.tokens import Registrant, issue_registration_token, issue_user_token
 from tyresetu.core.settings import Settings
+from tyresetu.jobs import celery_app
 from tyresetu.main import create_app
 from tyresetu.migrations import upgrade_database
 from tyresetu.models import Role
@@ -131,3 +134,14 @@ async def admin(factory):
 @pytest.fixture
 def sales(create_client, factory, team):
     return SalesDriver(create_client, factory, team)
+
+
+@pytest.fixture
+def admin_client(create_client, admin):
+    return create_client(admin)
+
+
+@pytest.fixture
+def run_job(app, settings, adapters):
+    """Run a job in this process, with the fake clock."""
+    return partial(celery_app.run_job, settings=settings, adapters=adapters)

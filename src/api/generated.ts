@@ -1000,6 +1000,7 @@ export type ErrorCode =
   | "already_registered"
   | "registration_already_reviewed"
   | "registration_not_approved"
+  | "self_review_conflict"
   | "successor_required"
   | "invalid_team_leader"
   | "invalid_dealer"
