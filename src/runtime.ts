@@ -1,5 +1,6 @@
 import { AppState } from "react-native";
 
+import { type NotificationSync, startNotificationSync } from "./notifications/notificationSync";
 import type { Services } from "./services/services";
 import { stateRestored } from "./store/actions";
 import { foregroundChanged, networkChanged } from "./store/connectivitySlice";
@@ -16,7 +17,8 @@ import { startOutboxProcessor, type OutboxProcessor } from "./sync/outboxProcess
 import { createSessionContext } from "./sync/sessionContext";
 
 /** The data layer. The UI and the background task share one instance, and so one processor. */
-export interface Runtime extends Pick<StoreContext, "store" | "startListening">, OutboxProcessor {
+export interface Runtime
+  extends Pick<StoreContext, "store" | "startListening">, OutboxProcessor, NotificationSync {
   /** Resolves once the persisted state is restored or unreadable. Safe to call repeatedly. */
   start(): Promise<void>;
   /** Cancels every subscription and request. A stopped runtime cannot be restarted. */
@@ -33,11 +35,13 @@ export function createRuntime(services: Services): Runtime {
   const { store, persistence, startListening, clearListeners } = storeContext;
   let sessionController = new AbortController();
   let outboxProcessor: OutboxProcessor | null = null;
+  let notificationSync: NotificationSync | null = null;
 
   function restartSessionWork(): void {
     sessionController.abort();
     sessionController = new AbortController();
     outboxProcessor = null;
+    notificationSync = null;
 
     const account = selectAccount(store.getState());
     services.crashReporter.setUser(account && { id: account.id, role: account.role });
@@ -46,6 +50,7 @@ export function createRuntime(services: Services): Runtime {
     const context = createSessionContext(storeContext, account, sessionController.signal);
     startAccountSync(context);
     startLiveUpdates(context);
+    notificationSync = startNotificationSync(context);
     if (account.status !== "active") return;
     applyMutationResults(context);
     outboxProcessor = startOutboxProcessor(context);
@@ -81,6 +86,7 @@ export function createRuntime(services: Services): Runtime {
       await outboxProcessor?.drainOutbox();
       await persistence.flushSlices();
     },
+    syncNotifications: async () => notificationSync?.syncNotifications(),
     stop() {
       sessionController.abort();
       unsubscribeFromNetwork();

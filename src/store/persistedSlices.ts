@@ -3,7 +3,7 @@ import { createTransform, type MigrationManifest, type PersistConfig } from "red
 import { limitStoredLeads } from "./leadCacheSlice";
 
 export type PersistedSliceName =
-  "session" | "preferences" | "outbox" | "drafts" | "summaryCache" | "leadCache";
+  "session" | "preferences" | "outbox" | "drafts" | "notifications" | "summaryCache" | "leadCache";
 
 export interface PersistedSlice extends Pick<PersistConfig<object>, "blacklist" | "transforms"> {
   /** Raise it, and add the migration of the same number, when the slice's shape changes. */
@@ -19,6 +19,7 @@ export const PERSISTED_SLICES: Record<PersistedSliceName, PersistedSlice> = {
   preferences: { version: 1 },
   outbox: { version: 1 },
   drafts: { version: 1 },
+  notifications: { version: 1, isCache: true },
   summaryCache: { version: 1, isCache: true },
   leadCache: {
     version: 1,

@@ -1,6 +1,7 @@
 import { combineSlices, type UnknownAction } from "@reduxjs/toolkit";
 
 import { generatedApi } from "../api/generated";
+import { notificationsSlice } from "../notifications/notificationsSlice";
 import { stateRestored } from "./actions";
 import { connectivitySlice } from "./connectivitySlice";
 import { draftsSlice } from "./draftsSlice";
@@ -16,6 +17,7 @@ const sliceReducer = combineSlices(
   connectivitySlice,
   draftsSlice,
   leadCacheSlice,
+  notificationsSlice,
   outboxSlice,
   outboxStatusSlice,
   preferencesSlice,
