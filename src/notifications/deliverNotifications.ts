@@ -44,7 +44,7 @@ async function showAlerts(context: SessionContext, items: NotificationItem[]): P
     await notifications.showNotification(alert);
     store.dispatch(alertsRecorded([alert.identifier]));
   }
-  await persistence.flushSlices();
+  await persistence.flushSlices(["notifications"]);
 }
 
 async function fetchUnacknowledged({ client, signal }: SessionContext): Promise<NotificationPage> {

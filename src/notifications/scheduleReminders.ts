@@ -24,6 +24,7 @@ function selectUpcomingReminders(state: RootState): LocalNotification[] {
 /** Makes the phone's scheduled notifications match the user's nearest reminders. Works offline. */
 export async function scheduleReminders({
   store,
+  persistence,
   services,
   signal,
 }: SessionContext): Promise<void> {
@@ -46,5 +47,8 @@ export async function scheduleReminders({
     if (signal.aborted || current?.body === reminder.body) continue;
     await notifications.scheduleNotification(reminder, getReminderTime(reminder.identifier));
   }
-  if (!signal.aborted && expected.length > 0) store.dispatch(alertsRecorded(expectedIdentifiers));
+
+  if (signal.aborted || expected.length === 0) return;
+  store.dispatch(alertsRecorded(expectedIdentifiers));
+  await persistence.flushSlices(["notifications"]);
 }
