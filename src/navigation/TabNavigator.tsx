@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { ScreenSlotsContext } from "../components/common/Screen";
 import { SyncBanner } from "../components/sync/SyncBanner";
+import { useNotificationTaps } from "../hooks/notifications/useNotificationTaps";
 import { useAccount } from "../hooks/sync/useAccount";
 import { useOutboxErrorToast } from "../hooks/sync/useOutboxErrorToast";
 import { TabBar } from "./TabBar";
@@ -17,6 +18,7 @@ const TAB_SLOTS = { banner: <SyncBanner />, headerActions: <TabHeaderActions /> 
 export function TabNavigator(): ReactElement {
   const { role } = useAccount();
   useOutboxErrorToast();
+  useNotificationTaps();
   return (
     <ScreenSlotsContext value={TAB_SLOTS}>
       <Tabs.Navigator

@@ -3,8 +3,8 @@ import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { spacing } from "../../constants/theme";
 
-/** Per column count, the smallest cell width that leaves room for the gaps at 320 dp. */
-const MIN_CELL_WIDTHS = { 2: "48%", 3: "31%" } as const;
+/** Just under an equal share, so that a rounding error cannot wrap the last cell. */
+const MIN_CELL_WIDTHS = { 2: "49.9%", 3: "33.2%" } as const;
 
 interface Props extends ViewProps {
   columnCount?: keyof typeof MIN_CELL_WIDTHS;
@@ -26,6 +26,11 @@ export function WrapRow({ columnCount = 2, style, children, ...props }: Props): 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  cell: { flexGrow: 1, maxWidth: "100%" },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    marginHorizontal: -spacing.xs,
+    rowGap: spacing.sm,
+  },
+  cell: { flexGrow: 1, maxWidth: "100%", paddingHorizontal: spacing.xs },
 });

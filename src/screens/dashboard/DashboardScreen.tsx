@@ -10,6 +10,7 @@ import { LeadTiles } from "../../components/dashboard/LeadTiles";
 import { SaleTiles } from "../../components/dashboard/SaleTiles";
 import { TaskCard } from "../../components/dashboard/TaskCard";
 import { ResourceView } from "../../components/feedback/ResourceView";
+import { NotificationPermissionCard } from "../../components/notifications/NotificationPermissionCard";
 import { PointsCard } from "../../components/points/PointsCard";
 import { useAccount } from "../../hooks/sync/useAccount";
 import { useDashboard } from "../../hooks/sync/useDashboard";
@@ -26,6 +27,7 @@ export function DashboardScreen(): ReactElement {
           <ScreenScrollView onRefresh={resource.refetch}>
             <PointsCard summary={dashboard.points} onPress={() => navigation.navigate("Points")} />
             <TaskCard dashboard={dashboard} />
+            <NotificationPermissionCard isDismissible />
             <LeadTiles counts={dashboard.leads} />
             <SaleTiles counts={dashboard.sales} />
           </ScreenScrollView>
