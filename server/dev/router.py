@@ -13,6 +13,8 @@ from tyresetu.dependencies import Context
 from tyresetu.models import Role, User, UserStatus
 from tyresetu.users.rules import find_user_by_phone
 
+SEED_PHONE_PREFIX = "+9190000000"
+
 router = APIRouter(prefix="/dev", include_in_schema=False)
 
 
@@ -48,9 +50,11 @@ async def list_otps(request: Request, phone: Phone | None = None) -> dict[str, l
 
 @router.get("/logins")
 async def list_logins(context: Context) -> dict[str, list[Login]]:
+    """List the seeded users and any admin."""
+    is_listed = User.phone.startswith(SEED_PHONE_PREFIX) | (User.role == Role.ADMIN)
     users = await context.session.scalars(
         select(User)
-        .where(User.deleted_at.is_(None))
+        .where(is_listed, User.deleted_at.is_(None))
         .order_by(User.status != UserStatus.ACTIVE, User.role, User.phone)
         .limit(MAX_PAGE_SIZE)
     )
