@@ -26,6 +26,8 @@ class PointsEntry(Base):
         Index(None, "expert_id", "created_at", "id", postgresql_include=["points"]),
         Index(None, "recorded_by_id", "created_at", "id", postgresql_include=["points"]),
         Index(None, "created_at", "id", postgresql_include=["points", "territory_id", "expert_id"]),
+        # Few distinct values make this the smallest index from which to sum the whole ledger.
+        Index(None, "points"),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -142,6 +142,13 @@ def upgrade() -> None:
         ["recorded_by_id", "created_at", "id"],
         postgresql_include=["points"],
     )
+    op.create_index("ix_points_entries_points", "points_entries", ["points"])
+    # Index-only totals need a current visibility map, so vacuum after 1% of rows change.
+    for table_name in ("sales", "points_entries"):
+        op.execute(
+            f"ALTER TABLE {table_name} SET"
+            " (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01)"
+        )
 
 
 def downgrade() -> None:
