@@ -8,6 +8,7 @@ import logging
 from collections.abc import Awaitable, Callable
 
 from celery import Celery, signals
+from celery.beat import ScheduleEntry, Scheduler
 
 from tyresetu.adapters import Adapters
 from tyresetu.context import ServiceContext
@@ -32,6 +33,17 @@ INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
 }
 
 
+class ReconnectingScheduler(Scheduler):  # type: ignore[misc]
+    """Publishes each message on a new broker connection, and writes no schedule file.
+
+    Beat's own producer stays bound to a closed channel after a database outage.
+    """
+
+    def apply_entry(self, entry: ScheduleEntry, producer: object = None) -> None:
+        with self.app.connection_for_write() as connection:
+            super().apply_entry(entry, producer=self.Producer(connection, auto_declare=False))
+
+
 async def run_job(job: Job, settings: Settings, adapters: Adapters) -> None:
     has_more_rows: bool | None = True
     while has_more_rows:
@@ -42,8 +54,7 @@ async def run_job(job: Job, settings: Settings, adapters: Adapters) -> None:
 def create_celery_app(settings: Settings, adapters: Adapters) -> Celery:
     app = Celery("tyresetu")
     app.conf.update(
-        # The default scheduler keeps its state in a file in the working directory.
-        beat_scheduler="celery.beat:Scheduler",
+        beat_scheduler="tyresetu.jobs.celery_app:ReconnectingScheduler",
         broker_connection_max_retries=None,
         broker_url=settings.celery_broker_url or build_broker_url(settings.database_url),
         task_default_queue=QUEUE_NAME,
