@@ -2,6 +2,7 @@ import { createSlice } from "@reduxjs/toolkit";
 
 import { generatedApi, type Dashboard, type LedgerPage } from "../api/generated";
 import { entryConfirmed } from "./actions";
+import type { RootState } from "./rootReducer";
 
 interface SummaryCacheState {
   dashboard: Dashboard | null;
@@ -48,3 +49,10 @@ export const summaryCacheSlice = createSlice({
 
 export const { selectCachedDashboard, selectFirstLedgerPage, selectCacheRefreshedAt } =
   summaryCacheSlice.selectors;
+
+const selectDashboardQuery = generatedApi.endpoints.getDashboard.select();
+
+/** The dashboard is refetched at every start and resumption, so its error reveals an outage. */
+export function selectIsServerUnreachable(state: RootState): boolean {
+  return selectDashboardQuery(state).isError;
+}

@@ -53,6 +53,19 @@ it("makes no request for a heartbeat or an unknown event type", async () => {
   expect(countDashboardRequests(phone)).toBe(requestCount);
 });
 
+it("repeats a failed refetch at the next heartbeat", async () => {
+  const phone = await createSignedInPhone();
+  phone.api.setError("GET /dashboard", "network_error");
+  phone.api.publishEvent("lead_changed", [phone.api.addLead().id]);
+  await runTimers();
+
+  phone.api.setError("GET /dashboard", null);
+  phone.api.publishEvent("heartbeat");
+  await runTimers();
+
+  expect(getOpenLeadCount(phone)).toBe(1);
+});
+
 it("passes each event to subscribers at once", async () => {
   const { api, runtime } = await createSignedInPhone();
   const events = [];

@@ -6,11 +6,13 @@ import { createLiveSocket } from "../api/liveSocket";
 import { entryConfirmed } from "../store/actions";
 import { networkChanged } from "../store/connectivitySlice";
 import { selectToken } from "../store/sessionSlice";
+import { selectIsServerUnreachable } from "../store/summaryCacheSlice";
 import { isResumption, type SessionContext } from "./sessionContext";
 
 /** How long the first event of a burst waits for the rest. */
 const COALESCING_DELAY_MS = 150;
 const MIN_REFRESH_INTERVAL_MS = 1_500;
+const RESYNC_EVENT: LiveEvent = { type: "resync", ids: [] };
 
 const TAGS_BY_EVENT_TYPE: Record<LiveEvent["type"], CacheTag[]> = {
   ready: ALL_TAGS,
@@ -77,7 +79,10 @@ export function startLiveUpdates(context: SessionContext): void {
     openWebSocket: services.openWebSocket,
     getToken: () => selectToken(store.getState()),
     onEvent(event) {
-      queueEvent(event);
+      // A request can fail on a weak network while the socket stays open.
+      const hasRecovered =
+        event.type === "heartbeat" && selectIsServerUnreachable(store.getState());
+      queueEvent(hasRecovered ? RESYNC_EVENT : event);
       store.dispatch(liveEventReceived(event));
     },
     // The 401 response to the account request has the reason, and ends the session.
@@ -90,7 +95,7 @@ export function startLiveUpdates(context: SessionContext): void {
     if (kind === "sale") queueEvent({ type: "sale_changed", ids: [record.id] });
   });
   context.addListener(isResumption, () => {
-    queueEvent({ type: "resync", ids: [] });
+    queueEvent(RESYNC_EVENT);
     socket.connect();
   });
 

@@ -32,9 +32,11 @@ interface Props {
   entry: OutboxEntry;
   /** Makes the title row open the entry's record. */
   onOpen?: () => void;
+  /** Also shows the error and buttons of an entry that is being retried automatically. */
+  showsRetryError?: boolean;
 }
 
-export function OutboxEntryCard({ entry, onOpen }: Props): ReactElement {
+export function OutboxEntryCard({ entry, onOpen, showsRetryError }: Props): ReactElement {
   const { t } = useTranslation();
   const { phase, uploadPercent, error } = useAppSelector(
     (state) => selectEntryStatus(state, entry),
@@ -55,7 +57,7 @@ export function OutboxEntryCard({ entry, onOpen }: Props): ReactElement {
           <ProgressBar label={title} percent={uploadPercent} />
         </View>
       )}
-      {error && (
+      {error && (phase === "failed" || showsRetryError) && (
         <View style={styles.details}>
           <AppText variant="caption" color={colors.text}>
             {getErrorMessage(error)}

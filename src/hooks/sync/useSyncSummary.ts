@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import { generatedApi } from "../../api/generated";
 import { useAppSelector } from "../../store/hooks";
 import {
   selectFailedEntries,
@@ -8,7 +7,7 @@ import {
   selectOutboxEntries,
 } from "../../store/outboxSlice";
 import type { RootState } from "../../store/rootReducer";
-import { selectCacheRefreshedAt } from "../../store/summaryCacheSlice";
+import { selectCacheRefreshedAt, selectIsServerUnreachable } from "../../store/summaryCacheSlice";
 import { formatDateTime } from "../../utils/formatDates";
 import { useIsOnline } from "./useIsOnline";
 
@@ -18,13 +17,6 @@ export interface SyncSummary {
   /** Says how old the data on screen is, while it cannot be refreshed. */
   dataAge: string | null;
   hasEntries: boolean;
-}
-
-const selectDashboardQuery = generatedApi.endpoints.getDashboard.select();
-
-/** The dashboard is refetched at every start and resumption, so its error reveals an outage. */
-function selectIsServerUnreachable(state: RootState): boolean {
-  return selectDashboardQuery(state).isError;
 }
 
 /** False for the usual online save, which takes a moment and needs no banner. */

@@ -66,7 +66,7 @@ export function OutboxScreen({ navigation }: RootScreenProps<"Outbox">): ReactEl
         renderItem={({ item }) => (
           // The key keeps an open discard sheet from being recycled for another entry.
           <View key={item.id} style={styles.row}>
-            <OutboxEntryCard entry={item} onOpen={() => openRecord(item)} />
+            <OutboxEntryCard entry={item} onOpen={() => openRecord(item)} showsRetryError />
           </View>
         )}
       />
