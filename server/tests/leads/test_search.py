@@ -5,6 +5,10 @@ from tests.support.input_cases import INPUT_CASES
 
 SEARCH_CASES = [
     *((case["stored"], case["query"], case["expected"]) for case in INPUT_CASES["search"]),
+    ("Anita", "ni", True),
+    ("Anita", "in", False),
+    ("सुनीता", "नी", True),
+    ("Anita", "-", True),
     ("Anita", "_", False),
     ("Anita", "\\", False),
     ("100% Tyres", "0% t", True),

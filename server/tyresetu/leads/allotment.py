@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, select
+from sqlalchemy import delete, exists, select
 
 from tyresetu.context import ServiceContext
 from tyresetu.core.errors import ApiError, ErrorCode
@@ -19,17 +19,12 @@ from tyresetu.models import (
 )
 from tyresetu.notifications.push_service import NotificationPayload
 
-
-async def lock_active_dealer(context: ServiceContext, *filters: ColumnElement[bool]) -> UUID | None:
-    """Return the id of the active dealer that matches `filters`.
-
-    The shared lock makes a concurrent deactivation wait, so that it also releases this lead.
-    """
-    return await context.session.scalar(
-        select(User.id)
-        .where(User.role == Role.DEALER, User.status == UserStatus.ACTIVE, *filters)
-        .with_for_update(read=True)
-    )
+# The shared lock makes a concurrent deactivation wait, so that it also releases this lead.
+LOCK_ACTIVE_DEALER = (
+    select(User.id)
+    .where(User.role == Role.DEALER, User.status == UserStatus.ACTIVE)
+    .with_for_update(read=True)
+)
 
 
 async def assign_dealer(
@@ -58,7 +53,9 @@ async def allot_lead(context: ServiceContext, user: User, lead_id: UUID, dealer_
         DealerMapping.active,
     )
     # The dealer is locked before the lead, in the same order as in a deactivation.
-    mapped_dealer_id = await lock_active_dealer(context, User.id == dealer_id, is_mapped)
+    mapped_dealer_id = await context.session.scalar(
+        LOCK_ACTIVE_DEALER.where(User.id == dealer_id, is_mapped)
+    )
     lead = await lock_lead(context, user, lead_id)
     check_lead_action(user, lead, LeadAction.ALLOT)
     if mapped_dealer_id is None:

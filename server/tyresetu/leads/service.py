@@ -1,12 +1,13 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import aliased
 
 from tyresetu.context import ServiceContext
 from tyresetu.core.replay import compute_request_hash, find_replayed_record
 from tyresetu.leads.actions import LeadAction, check_lead_action
-from tyresetu.leads.allotment import assign_dealer, lock_active_dealer
+from tyresetu.leads.allotment import LOCK_ACTIVE_DEALER, assign_dealer
 from tyresetu.leads.schemas import LeadChanges, LeadInput
 from tyresetu.leads.transitions import apply_lead_event, lock_lead
 from tyresetu.leads.tyre_layouts import check_tyre_positions
@@ -17,6 +18,20 @@ from tyresetu.models import Lead, LeadEventType, LeadStatus, Territory, User
 
 PHOTO_FIELD = "vehiclePhotoUrl"
 
+Expert = aliased(User, name="expert")
+
+# Reads the expert under a lock, because an admin may be moving them to another leader.
+LOCK_ASSIGNMENT = (
+    select(
+        Expert.team_leader_id,
+        Expert.territory_id,
+        LOCK_ACTIVE_DEALER.where(User.id == Territory.default_dealer_id).scalar_subquery(),
+    )
+    .join_from(Expert, Territory, Territory.id == Expert.territory_id)
+    .where(Expert.id == bindparam("expert_id"))
+    .with_for_update(read=True, key_share=True, of=Expert)
+)
+
 
 async def create_lead(context: ServiceContext, expert: User, body: LeadInput) -> None:
     session = context.session
@@ -25,16 +40,8 @@ async def create_lead(context: ServiceContext, expert: User, body: LeadInput) ->
         return
     check_tyre_positions(body.vehicle_type, (tyre.position for tyre in body.tyre_conditions))
     photo_id = await attach_photo(context, expert, body.vehicle_photo_url, field=PHOTO_FIELD)
-
-    # Read again under a lock, because an admin may be moving the expert to another leader.
-    result = await session.execute(
-        select(User.team_leader_id, User.territory_id, Territory.default_dealer_id)
-        .join(Territory, Territory.id == User.territory_id)
-        .where(User.id == expert.id)
-        .with_for_update(read=True, key_share=True, of=User)
-    )
-    team_leader_id, territory_id, default_dealer_id = result.one()
-    dealer_id = await lock_active_dealer(context, User.id == default_dealer_id)
+    result = await session.execute(LOCK_ASSIGNMENT, {"expert_id": expert.id})
+    team_leader_id, territory_id, dealer_id = result.one()
 
     lead = Lead(
         **body.model_dump(exclude={"vehicle_photo_url"}),
@@ -102,7 +109,7 @@ async def reopen_lead(context: ServiceContext, user: User, lead_id: UUID) -> Non
     """Return a lost lead to its dealer, or to the leader's queue if that dealer has left."""
     lead = await lock_lead(context, user, lead_id)
     check_lead_action(user, lead, LeadAction.REOPEN)
-    dealer_id = await lock_active_dealer(context, User.id == lead.dealer_id)
+    dealer_id = await context.session.scalar(LOCK_ACTIVE_DEALER.where(User.id == lead.dealer_id))
     lead.dealer_id = None
     lead.lost_reason = None
     await apply_lead_event(context, lead, LeadEventType.REOPENED, actor=user)

@@ -1,13 +1,24 @@
 from collections.abc import Collection, Mapping
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, func, update
+from sqlalchemy import ColumnElement, and_, bindparam, exists, func, update
 
 from tyresetu.authorization.tokens import Registrant
 from tyresetu.context import ServiceContext
 from tyresetu.core.errors import ApiError, ErrorCode
 from tyresetu.media.urls import build_media_url, parse_media_id
 from tyresetu.models import Lead, Media, MediaKind, SaleMedia, Shop, User
+
+MARK_ATTACHED = (
+    update(Media)
+    .where(
+        Media.id.in_(bindparam("media_ids")),
+        (Media.uploader_id == bindparam("owner_id")) | Media.id.in_(bindparam("reusable_ids")),
+    )
+    .values(attached_at=func.coalesce(Media.attached_at, bindparam("now")))
+    .returning(Media.id, Media.kind)
+    .execution_options(dml_strategy="core_only")
+)
 
 
 def build_uploader_filter(uploader: User | Registrant) -> ColumnElement[bool]:
@@ -18,7 +29,7 @@ def build_uploader_filter(uploader: User | Registrant) -> ColumnElement[bool]:
 
 async def attach_media(
     context: ServiceContext,
-    uploader: User | Registrant,
+    uploader: User,
     urls_by_field: Mapping[str, str],
     *,
     pdf_fields: Collection[str] = (),
@@ -31,13 +42,13 @@ async def attach_media(
     """
     media_ids = [parse_media_id(url) for url in urls_by_field.values()]
     rows = await context.session.execute(
-        update(Media)
-        .where(
-            Media.id.in_(media_ids), build_uploader_filter(uploader) | Media.id.in_(reusable_ids)
-        )
-        .values(attached_at=func.coalesce(Media.attached_at, context.now))
-        .returning(Media.id, Media.kind)
-        .execution_options(synchronize_session=False)
+        MARK_ATTACHED,
+        {
+            "media_ids": media_ids,
+            "owner_id": uploader.id,
+            "reusable_ids": list(reusable_ids),
+            "now": context.now,
+        },
     )
     media_by_url = {build_media_url(row.id, row.kind): row for row in rows}
     for field, url in urls_by_field.items():
@@ -48,9 +59,7 @@ async def attach_media(
     return {field: media_by_url[url].id for field, url in urls_by_field.items()}
 
 
-async def attach_photo(
-    context: ServiceContext, uploader: User | Registrant, url: str, *, field: str
-) -> UUID:
+async def attach_photo(context: ServiceContext, uploader: User, url: str, *, field: str) -> UUID:
     media_ids = await attach_media(context, uploader, {field: url})
     return media_ids[field]
 

@@ -59,6 +59,7 @@ class Lead(Base):
         Index(None, "dealer_id", "created_at", "id"),
         Index(None, "team_leader_id", "created_at", "id"),
         Index(None, "created_at", "id", postgresql_include=["territory_id", "expert_id"]),
+        Index(None, "status", "created_at", "id"),
         Index("ix_leads_open_dealer", "dealer_id", "created_at", "id", postgresql_where=_IS_OPEN),
         Index(
             "ix_leads_open_team", "team_leader_id", "created_at", "id", postgresql_where=_IS_OPEN
@@ -67,11 +68,17 @@ class Lead(Base):
         Index(
             None, "next_follow_up_date", postgresql_where=text("next_follow_up_date IS NOT NULL")
         ),
+        # Search: trigrams, and single characters for a query that is too short to have one.
         Index(
             None,
             "search_text",
             postgresql_using="gin",
             postgresql_ops={"search_text": "gin_trgm_ops"},
+        ),
+        Index(
+            "ix_leads_search_characters",
+            text("string_to_array(search_text, NULL::text)"),
+            postgresql_using="gin",
         ),
         # Index-only counts for dashboards and reports.
         Index(None, "expert_id", "status", "category", postgresql_include=_COUNTED_COLUMNS),

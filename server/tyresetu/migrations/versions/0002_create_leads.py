@@ -137,6 +137,13 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
+    op.create_index(
+        "ix_leads_search_characters",
+        "leads",
+        [sa.text("string_to_array(search_text, NULL::text)")],
+        postgresql_using="gin",
+    )
+    op.create_index("ix_leads_status_created_at_id", "leads", ["status", "created_at", "id"])
     op.create_index("ix_leads_status_category", "leads", ["status", "category"])
     op.create_index(
         "ix_leads_team_leader_id_created_at_id", "leads", ["team_leader_id", "created_at", "id"]
