@@ -1,6 +1,6 @@
 import type {
+  DealerMappingDetail,
   Registration,
-  SetupStatus,
   ShopDetail,
   TerritoryDetail,
   UserDetail,
@@ -75,13 +75,15 @@ export function buildTeamLeader(overrides: Partial<UserDetail> = {}): UserDetail
   return buildDealer({ id: "leader-1", name: "Kavita Rao", role: "team_leader", ...overrides });
 }
 
-/** Returns the status after the first `doneCount` steps. */
-export function buildSetupStatus(doneCount: number): SetupStatus {
+export function buildDealerMapping(): DealerMappingDetail {
   return {
-    hasTerritory: doneCount >= 1,
-    hasTeamLeader: doneCount >= 2,
-    hasDealer: doneCount >= 3,
-    hasDealerMapping: doneCount >= 4,
-    hasDefaultDealer: doneCount >= 5,
+    id: "mapping-1",
+    active: true,
+    dealerId: "dealer-1",
+    dealerName: "Shree Tyres",
+    dealerPhone: "+919876500021",
+    dealerTerritoryName: "Pune West",
+    teamLeaderId: "leader-1",
+    teamLeaderName: "Kavita Rao",
   };
 }

@@ -1,21 +1,32 @@
 import { FakeApi } from "../../dev/api/FakeApi";
-import { buildPage, buildSetupStatus, buildTeamLeader, buildTerritory } from "./adminFactories";
+import { storeRecord } from "../../dev/api/routing";
+import type {
+  DealerMappingDetail,
+  Registration,
+  TerritoryDetail,
+  UserDetail,
+} from "../api/generated";
+import { buildTeamLeader, buildTerritory } from "./adminFactories";
 import { renderApp } from "./renderApp";
 
-type ResponsesByRoute = Record<string, Parameters<FakeApi["setResponse"]>[1]>;
+interface Records {
+  users?: UserDetail[];
+  territories?: TerritoryDetail[];
+  registrations?: Registration[];
+  dealerMappings?: DealerMappingDetail[];
+}
 
-const DEFAULT_RESPONSES: ResponsesByRoute = {
-  "GET /admin/setup": buildSetupStatus(5),
-  "GET /admin/registrations": buildPage(),
-  "GET /admin/territories": buildPage(buildTerritory()),
-  "GET /admin/users": buildPage(buildTeamLeader()),
-};
-
-/** Renders the app for the admin of a programme with one territory and one team leader. */
-export function renderAdminApp(responses: ResponsesByRoute = {}) {
+/** Renders the app for an admin. By default the API holds one territory and one team leader. */
+export function renderAdminApp({
+  users = [buildTeamLeader()],
+  territories = [buildTerritory()],
+  registrations = [],
+  dealerMappings = [],
+}: Records = {}) {
   const api = new FakeApi();
-  for (const [route, response] of Object.entries({ ...DEFAULT_RESPONSES, ...responses })) {
-    api.setResponse(route, response);
-  }
+  users.forEach((user) => storeRecord(api.database.users, user));
+  territories.forEach((territory) => storeRecord(api.database.territories, territory));
+  registrations.forEach((registration) => storeRecord(api.database.registrations, registration));
+  dealerMappings.forEach((mapping) => storeRecord(api.database.dealerMappings, mapping));
   return renderApp({ account: { role: "admin" }, api });
 }

@@ -29,7 +29,7 @@ export function UserChangeSheet({ user, changes, onConfirm, onClose }: Props): R
   const isSuccessorMissing = hasSuccessorField && !successor;
 
   function getConfirmLabel(): string {
-    if (!changes.status) return t("common.save");
+    if (!changes.status) return t("users.confirm");
     return changes.status === "active" ? t("users.reactivate") : t("users.deactivate");
   }
 
@@ -61,7 +61,7 @@ export function UserChangeSheet({ user, changes, onConfirm, onClose }: Props): R
         <SelectField
           label={t("users.successor")}
           value={successor?.name}
-          error={isSubmitted && isSuccessorMissing ? t("errors.successor_required") : undefined}
+          error={isSubmitted && isSuccessorMissing ? t("errors.invalid_team_leader") : undefined}
           onPress={openPicker}
         />
       )}

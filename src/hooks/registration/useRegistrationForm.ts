@@ -4,7 +4,7 @@ import { useEffect } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { toApiError } from "../../api/apiError";
+import { type ApiError, toApiError } from "../../api/apiError";
 import { useUploadAttachmentMutation } from "../../api/fileApi";
 import {
   type RegistrationInput,
@@ -26,6 +26,13 @@ import {
 import { useDraft } from "../sync/useDraft";
 import { useLanguageCode } from "../useLanguageCode";
 import { useShowSuccess } from "../useShowSuccess";
+
+/** Upload errors that a new photo resolves. They name no field of the registration. */
+const UPLOAD_ERROR_CODES: ApiError["code"][] = [
+  "file_missing",
+  "corrupt_image",
+  "unsupported_file_type",
+];
 
 interface RegistrationForm {
   form: UseFormReturn<RegistrationFormValues, unknown, ValidRegistration>;
@@ -81,9 +88,11 @@ export function useRegistrationForm(): RegistrationForm {
       clearDraft();
       showSuccess(t("registration.sent"));
     } catch (error) {
-      if (toApiError(error).code === "file_missing")
+      if (UPLOAD_ERROR_CODES.includes(toApiError(error).code)) {
         form.setError("photo", { message: getErrorMessage(error) });
-      else showFormError(form, error, getRegistrationFieldName);
+      } else {
+        showFormError(form, error, getRegistrationFieldName);
+      }
     }
   }
 

@@ -1,0 +1,22 @@
+import { screen } from "@testing-library/react-native";
+
+import { renderAdminApp } from "../../testing/renderAdminApp";
+import { openScreen } from "../../testing/renderApp";
+import { pressButton } from "../../testing/userActions";
+
+test("marks a team leader who has no dealers", async () => {
+  await renderAdminApp();
+
+  await openScreen("Tabs", { screen: "DealerMappingTab" });
+
+  expect(screen.getByRole("button", { name: /Kavita Rao/ })).toHaveTextContent(/No dealers mapped/);
+});
+
+test("offers to add the first team leader", async () => {
+  await renderAdminApp({ users: [] });
+  await openScreen("Tabs", { screen: "DealerMappingTab" });
+
+  await pressButton("Add a team leader");
+
+  expect(screen.getByRole("radio", { name: "Team leader" })).toBeChecked();
+});

@@ -1,0 +1,107 @@
+import { screen } from "@testing-library/react-native";
+
+import type { UserDetail } from "../../api/generated";
+import { buildDealer, buildTeamLeader } from "../../testing/adminFactories";
+import { renderAdminApp } from "../../testing/renderAdminApp";
+import { advanceTime, openScreen } from "../../testing/renderApp";
+import { pressButton, pressRadio, typeText } from "../../testing/userActions";
+
+const UPDATE_ROUTE = "PATCH /admin/users/{id}";
+
+async function renderUser(user: UserDetail) {
+  const successor = buildTeamLeader({ id: "leader-2", name: "Arjun Nair" });
+  const { api } = await renderAdminApp({ users: [user, successor] });
+  await openScreen("EditUser", { userId: user.id });
+  return api;
+}
+
+test("sends only the edited field, so another admin's edit is kept", async () => {
+  const api = await renderUser(buildDealer());
+  api.database.users.set("dealer-1", buildDealer({ phone: "+919876500099" }));
+  api.publishEvent("user_changed", ["dealer-1"]);
+  await advanceTime(2000);
+
+  await typeText("Name", "Shree Wheels");
+  await pressButton("Save");
+
+  expect(api.getRequests(UPDATE_ROUTE)[0]?.body).toEqual({ name: "Shree Wheels" });
+});
+
+test("states the consequences before deactivating a dealer", async () => {
+  const api = await renderUser(buildDealer({ openLeadCount: 18 }));
+
+  await pressButton("Deactivate");
+
+  expect(screen.getByText("18 open leads go back to their team leaders.")).toBeOnTheScreen();
+  expect(api.getRequests(UPDATE_ROUTE)).toEqual([]);
+});
+
+test("reactivates an inactive user", async () => {
+  const api = await renderUser(buildDealer({ status: "inactive" }));
+
+  await pressButton("Reactivate");
+  await pressButton("Reactivate");
+
+  expect(api.getRequests(UPDATE_ROUTE)[0]?.body).toEqual({ status: "active" });
+});
+
+test("a refused role change is an error on the role field", async () => {
+  const api = await renderUser(buildDealer({ role: "expert" }));
+  api.setError(UPDATE_ROUTE, {
+    status: 409,
+    code: "expert_has_pending_sale",
+    params: { field: "role" },
+  });
+
+  await pressRadio("Dealer");
+  await pressButton("Save");
+  await pressButton("Confirm");
+
+  expect(screen.getByRole("alert", { name: /sale waiting for approval/ })).toBeOnTheScreen();
+});
+
+test("the last admin cannot be deactivated", async () => {
+  await renderUser(buildDealer({ role: "admin", isLastAdmin: true }));
+
+  expect(screen.getByRole("button", { name: "Deactivate" })).toBeDisabled();
+  expect(screen.getByText(/only active admin/)).toBeOnTheScreen();
+});
+
+describe("deactivating a team leader who has experts", () => {
+  async function openConfirmation() {
+    const api = await renderUser(buildTeamLeader({ expertCount: 12 }));
+    await pressButton("Deactivate");
+    return api;
+  }
+
+  test("requires a successor", async () => {
+    const api = await openConfirmation();
+
+    await pressButton("Deactivate");
+
+    expect(screen.getByRole("alert", { name: "Choose an active team leader." })).toBeOnTheScreen();
+    expect(api.getRequests(UPDATE_ROUTE)).toEqual([]);
+  });
+
+  test("does not offer that leader as the successor", async () => {
+    await openConfirmation();
+
+    await pressButton("Team leader who takes over: Choose");
+
+    expect(screen.getByRole("radio", { name: /Arjun Nair/ })).toBeOnTheScreen();
+    expect(screen.queryByRole("radio", { name: /Kavita Rao/ })).toBeNull();
+  });
+
+  test("sends the successor", async () => {
+    const api = await openConfirmation();
+
+    await pressButton("Team leader who takes over: Choose");
+    await pressRadio(/Arjun Nair/);
+    await pressButton("Deactivate");
+
+    expect(api.getRequests(UPDATE_ROUTE)[0]?.body).toEqual({
+      status: "inactive",
+      successorId: "leader-2",
+    });
+  });
+});

@@ -1,0 +1,97 @@
+import { act, screen } from "@testing-library/react-native";
+
+import type { Registration } from "../../api/generated";
+import { buildRegistration } from "../../testing/adminFactories";
+import { renderAdminApp } from "../../testing/renderAdminApp";
+import { advanceTime, openScreen } from "../../testing/renderApp";
+import { pressButton, pressRadio } from "../../testing/userActions";
+
+const REVIEW_ROUTE = "POST /admin/registrations/{id}/review";
+
+async function renderReview(overrides: Partial<Registration> = {}) {
+  const app = await renderAdminApp({ registrations: [buildRegistration(overrides)] });
+  await openScreen("RegistrationReview", { registrationId: "shop-1" });
+  return app;
+}
+
+async function selectTeamLeader() {
+  await pressButton("Team leader: Choose");
+  await pressRadio(/Kavita Rao/);
+}
+
+test("shows the accuracy and that the pin was placed manually", async () => {
+  await renderReview({ locationAccuracyM: 45, isLocationManual: true });
+
+  expect(screen.getByText("Accurate to 45 m")).toBeOnTheScreen();
+  expect(screen.getByText("Pin placed by hand")).toBeOnTheScreen();
+});
+
+test("an approval requires a territory and a team leader", async () => {
+  await renderReview();
+
+  await pressButton("Approve");
+
+  expect(screen.getByRole("alert", { name: "Choose a territory." })).toBeOnTheScreen();
+  expect(screen.getByRole("alert", { name: "Choose an active team leader." })).toBeOnTheScreen();
+});
+
+test("an approval defaults to the chosen team leader's territory", async () => {
+  const { api } = await renderReview();
+
+  await selectTeamLeader();
+  await pressButton("Approve");
+
+  expect(api.getRequests(REVIEW_ROUTE)[0]?.body).toEqual({
+    decision: "approve",
+    territoryId: "territory-1",
+    teamLeaderId: "leader-1",
+  });
+});
+
+test("a team leader who was deactivated meanwhile is an error on that field", async () => {
+  const { api } = await renderReview();
+  api.setError(REVIEW_ROUTE, {
+    status: 422,
+    code: "invalid_team_leader",
+    params: { field: "teamLeaderId" },
+  });
+
+  await selectTeamLeader();
+  await pressButton("Approve");
+
+  expect(screen.getByRole("alert", { name: "Choose an active team leader." })).toBeOnTheScreen();
+});
+
+test("a rejection sends its reason", async () => {
+  const { api } = await renderReview();
+
+  await pressButton("Reject");
+  await pressRadio("Location is wrong");
+  await pressButton("Reject registration");
+
+  expect(api.getRequests(REVIEW_ROUTE)[0]?.body).toEqual({
+    decision: "reject",
+    reason: "Location is wrong",
+  });
+});
+
+test("says so when another admin decided first", async () => {
+  const { api } = await renderReview();
+  api.setError(REVIEW_ROUTE, { status: 409, code: "registration_already_reviewed" });
+
+  await selectTeamLeader();
+  await pressButton("Approve");
+
+  expect(screen.getByText("This registration was already decided.")).toBeOnTheScreen();
+});
+
+test("says that it needs a connection and keeps the input while offline", async () => {
+  const { services } = await renderReview();
+  await selectTeamLeader();
+
+  act(() => services.connectivity.setOnline(false));
+  await advanceTime();
+
+  expect(screen.getByText("Needs connection")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Team leader: Kavita Rao" })).toBeOnTheScreen();
+});

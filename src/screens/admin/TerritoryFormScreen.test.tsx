@@ -1,0 +1,58 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildTeamLeader, buildTerritory } from "../../testing/adminFactories";
+import { renderAdminApp } from "../../testing/renderAdminApp";
+import { openScreen } from "../../testing/renderApp";
+import { pressButton, pressRadio, typeText } from "../../testing/userActions";
+
+const UPDATE_ROUTE = "PATCH /admin/territories/{id}";
+
+async function renderTerritory(territory = buildTerritory()) {
+  const { api } = await renderAdminApp({ territories: [territory] });
+  await openScreen("TerritoryForm", { territoryId: territory.id });
+  return api;
+}
+
+test("sends only the edited field", async () => {
+  const api = await renderTerritory();
+
+  await typeText("Points per tyre", "75");
+  await pressButton("Save");
+
+  expect(api.getRequests(UPDATE_ROUTE)[0]?.body).toEqual({ pointsPerTyre: 75 });
+});
+
+test("clears the default dealer", async () => {
+  const api = await renderTerritory();
+
+  await pressButton("Default dealer: Shree Tyres");
+  await pressRadio("None");
+  await pressButton("Save");
+
+  expect(api.getRequests(UPDATE_ROUTE)[0]?.body).toEqual({ defaultDealerId: null });
+});
+
+test("a duplicate name is an error on its field", async () => {
+  const api = await renderTerritory();
+  api.setError(UPDATE_ROUTE, {
+    status: 409,
+    code: "duplicate_territory_name",
+    params: { field: "name" },
+  });
+
+  await typeText("Name", "Nashik");
+  await pressButton("Save");
+
+  expect(screen.getByRole("alert", { name: /already has this name/ })).toBeOnTheScreen();
+});
+
+test("creates a missing mapping of the default dealer", async () => {
+  const api = await renderTerritory(buildTerritory({ unmappedTeamLeaders: [buildTeamLeader()] }));
+
+  await pressButton("Map now");
+
+  expect(api.getRequests("POST /admin/dealer-mappings")[0]?.body).toEqual({
+    dealerId: "dealer-1",
+    teamLeaderId: "leader-1",
+  });
+});

@@ -1,0 +1,21 @@
+import { FakeApi } from "../../dev/api/FakeApi";
+import { createFakeServices } from "../../dev/fakes/createFakeServices";
+import type { PermissionStatus } from "../services/permission";
+import { renderApp } from "./renderApp";
+import { pressButton, typeText } from "./userActions";
+
+export async function signInWithPhone(phone: string) {
+  await typeText("Mobile number", phone);
+  await pressButton("Send code");
+  await typeText("6-digit code", "123456");
+}
+
+/** Renders the Registration screen of the unregistered number 98765 00011. */
+export async function renderRegistration(locationPermission: PermissionStatus = "granted") {
+  const api = new FakeApi();
+  const services = createFakeServices(api.transport);
+  services.location.permission.status = locationPermission;
+  const app = await renderApp({ account: null, api, services });
+  await signInWithPhone("9876500011");
+  return app;
+}
