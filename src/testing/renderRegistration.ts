@@ -1,13 +1,13 @@
 import { FakeApi } from "../../dev/api/FakeApi";
 import { createFakeServices } from "../../dev/fakes/createFakeServices";
 import type { PermissionStatus } from "../services/permission";
+import { fillField, pressControl } from "./actions";
 import { renderApp } from "./renderApp";
-import { pressButton, typeText } from "./userActions";
 
 export async function signInWithPhone(phone: string) {
-  await typeText("Mobile number", phone);
-  await pressButton("Send code");
-  await typeText("6-digit code", "123456");
+  await fillField("Mobile number", phone);
+  await pressControl("Send code");
+  await fillField("6-digit code", "123456");
 }
 
 /** Renders the Registration screen of the unregistered number 98765 00011. */

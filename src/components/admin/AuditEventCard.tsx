@@ -14,7 +14,7 @@ import { IconCircle } from "../common/IconCircle";
 
 const EVENT_APPEARANCES = {
   role_changed: { labelKey: "users.role", icon: "person", tone: "info" },
-  status_changed: { labelKey: "common.status", icon: "power", tone: "primary" },
+  status_changed: { labelKey: "common.status", icon: "toggle", tone: "warning" },
   phone_changed: { labelKey: "common.mobileNumber", icon: "call", tone: "neutral" },
   team_leader_changed: { labelKey: "roles.team_leader", icon: "people", tone: "info" },
   territory_changed: { labelKey: "common.territory", icon: "location", tone: "neutral" },

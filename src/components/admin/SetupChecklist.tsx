@@ -3,15 +3,17 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { SetupStatus } from "../../api/generated";
-import { colors, spacing } from "../../constants/theme";
+import { colors, radii, spacing, tones } from "../../constants/theme";
 import { useOpenSetupStep } from "../../hooks/admin/useOpenSetupStep";
 import { getNextSetupStep, SETUP_STEPS, type SetupStep } from "../../utils/admin/setupSteps";
 import { AppText } from "../common/AppText";
 import { Badge } from "../common/Badge";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
-import { Icon } from "../common/Icon";
+import { IconCircle } from "../common/IconCircle";
 import { SetupProgress } from "./SetupProgress";
+
+const MARKER_SIZE = 28;
 
 /** The steps from an empty database to a working programme, with a button for the next one. */
 export function SetupChecklist({ status }: { status: SetupStatus }): ReactElement | null {
@@ -45,9 +47,20 @@ function StepRow({ step, isDone, isNext }: StepRowProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View accessible style={styles.step}>
-      {isDone && <Icon name="checkmark-circle" tone="success" />}
-      {isNext && <Icon name="radio-button-on" tone="primary" />}
-      {!isDone && !isNext && <Icon name="ellipse-outline" color={colors.inputBorder} />}
+      {isDone ? (
+        <IconCircle icon="checkmark" tone="success" size={MARKER_SIZE} />
+      ) : (
+        <View style={[styles.marker, isNext && styles.nextMarker]}>
+          <AppText
+            allowFontScaling={false}
+            variant="label"
+            color={isNext ? colors.onPrimary : tones.neutral.color}
+            isBold
+          >
+            {SETUP_STEPS.indexOf(step) + 1}
+          </AppText>
+        </View>
+      )}
       <AppText variant={isNext ? "label" : "caption"} isBold={isNext} style={styles.label}>
         {t(`setup.steps.${step}`)}
       </AppText>
@@ -57,7 +70,16 @@ function StepRow({ step, isDone, isNext }: StepRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  step: { alignItems: "center", flexDirection: "row", gap: spacing.sm, paddingVertical: 2 },
+  step: { alignItems: "center", flexDirection: "row", gap: spacing.md },
+  marker: {
+    alignItems: "center",
+    backgroundColor: tones.neutral.tint,
+    borderRadius: radii.round,
+    height: MARKER_SIZE,
+    justifyContent: "center",
+    width: MARKER_SIZE,
+  },
+  nextMarker: { backgroundColor: colors.primary },
   label: { flex: 1 },
   button: { marginTop: spacing.xs },
 });

@@ -11,7 +11,6 @@ import { Badge } from "../common/Badge";
 import { Card } from "../common/Card";
 import { Icon } from "../common/Icon";
 import { IconCircle } from "../common/IconCircle";
-import { WrapRow } from "../common/WrapRow";
 import { Notice } from "../feedback/Notice";
 
 interface Props {
@@ -31,8 +30,8 @@ export const TerritoryCard = memo(function TerritoryCard({ territory }: Props): 
         </AppText>
         <Icon name="chevron-forward" size={20} color={colors.secondaryText} />
       </View>
-      <WrapRow>
-        <View>
+      <View style={styles.columns}>
+        <View style={styles.dealer}>
           <AppText variant="small">{t("territories.defaultDealer")}</AppText>
           {defaultDealerName === null ? (
             <Badge label={t("auditLog.noValue")} icon="warning" tone="warning" />
@@ -40,11 +39,11 @@ export const TerritoryCard = memo(function TerritoryCard({ territory }: Props): 
             <AppText variant="emphasis">{defaultDealerName}</AppText>
           )}
         </View>
-        <View>
+        <View style={styles.points}>
           <AppText variant="small">{t("territories.pointsPerTyre")}</AppText>
           <AppText variant="emphasis">{formatNumber(territory.pointsPerTyre)}</AppText>
         </View>
-      </WrapRow>
+      </View>
       {unmappedTeamLeaders.length > 0 && (
         <Notice
           tone="warning"
@@ -62,4 +61,7 @@ export const TerritoryCard = memo(function TerritoryCard({ territory }: Props): 
 const styles = StyleSheet.create({
   header: { alignItems: "center", flexDirection: "row", gap: spacing.md },
   name: { flex: 1 },
+  columns: { flexDirection: "row", gap: spacing.md },
+  dealer: { flex: 5 },
+  points: { flex: 4 },
 });

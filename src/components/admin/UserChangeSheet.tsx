@@ -1,14 +1,17 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import type { UserChanges, UserDetail } from "../../api/generated";
+import { radii, spacing, tones } from "../../constants/theme";
 import { useSheet } from "../../hooks/useSheet";
 import type { NamedRecord } from "../../utils/admin/namedRecord";
 import { describeConsequences, isSuccessorRequired } from "../../utils/admin/userConsequences";
+import { AppText } from "../common/AppText";
 import { Button } from "../common/Button";
+import { Icon } from "../common/Icon";
 import { Sheet } from "../common/Sheet";
 import { WrapRow } from "../common/WrapRow";
-import { Notice } from "../feedback/Notice";
 import { SelectField } from "../forms/SelectField";
 import { UserPickerSheet } from "./UserPickerSheet";
 
@@ -54,9 +57,14 @@ export function UserChangeSheet({ user, changes, onConfirm, onClose }: Props): R
   }
   return (
     <Sheet isOpen onClose={onClose} title={t("users.confirmTitle")} subtitle={user.name}>
-      {describeConsequences(user, changes).map((sentence) => (
-        <Notice key={sentence} tone="warning" icon="alert-circle" message={sentence} />
-      ))}
+      <View style={styles.consequences}>
+        {describeConsequences(user, changes).map((sentence) => (
+          <View key={sentence} style={styles.consequence}>
+            <Icon name="alert-circle" size={20} tone="warning" />
+            <AppText variant="label">{sentence}</AppText>
+          </View>
+        ))}
+      </View>
       {hasSuccessorField && (
         <SelectField
           label={t("users.successor")}
@@ -72,3 +80,13 @@ export function UserChangeSheet({ user, changes, onConfirm, onClose }: Props): R
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  consequences: {
+    backgroundColor: tones.warning.tint,
+    borderRadius: radii.card,
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+  consequence: { flexDirection: "row", gap: spacing.sm },
+});

@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
+import { fillField, pressControl } from "../../testing/actions";
 import { buildTeamLeader } from "../../testing/adminFactories";
 import { renderAdminApp } from "../../testing/renderAdminApp";
-import { openScreen } from "../../testing/renderApp";
-import { pressButton, pressRadio, typeText } from "../../testing/userActions";
+import { advanceTime, openScreen } from "../../testing/renderApp";
 
 async function renderForm(teamLeaderCount: number) {
   const users = Array.from({ length: teamLeaderCount }, (_, index) =>
@@ -16,20 +16,21 @@ async function renderForm(teamLeaderCount: number) {
 
 test("loads 5,000 users one page at a time", async () => {
   await renderForm(5000);
-  await pressButton("Team leader: Choose");
+  await pressControl("Team leader: Choose");
 
-  await pressButton("Show more");
+  await pressControl("Show more");
 
   expect(screen.getAllByText(/^Leader \d+$/)).toHaveLength(40);
 });
 
 test("lists the chosen territory first, and searches all territories", async () => {
   const api = await renderForm(1);
-  await pressButton("Territory: Choose");
-  await pressRadio("Pune West");
+  await pressControl("Territory: Choose");
+  await pressControl("Pune West", "radio");
 
-  await pressButton("Team leader: Choose");
-  await typeText("Name, mobile or shop", "kavita");
+  await pressControl("Team leader: Choose");
+  await fillField("Name, mobile or shop", "kavita");
+  await advanceTime(500);
 
   expect(api.getRequests("GET /admin/users").map(({ query }) => query)).toEqual([
     { role: "team_leader", status: "active", territoryId: "territory-1" },
@@ -40,19 +41,19 @@ test("lists the chosen territory first, and searches all territories", async () 
 test("retries a failed request", async () => {
   const api = await renderForm(1);
   api.setError("GET /admin/users", { status: 500, code: "internal_error" });
-  await pressButton("Team leader: Choose");
+  await pressControl("Team leader: Choose");
 
   api.setError("GET /admin/users", null);
-  await pressButton("Try again");
+  await pressControl("Try again");
 
   expect(screen.getByRole("radio", { name: /Leader 0/ })).toBeOnTheScreen();
 });
 
 test("an empty picker offers to add a user of its role", async () => {
   await renderForm(0);
-  await pressButton("Team leader: Choose");
+  await pressControl("Team leader: Choose");
 
-  await pressButton("Add user");
+  await pressControl("Add user");
 
   expect(screen.getByRole("radio", { name: "Team leader" })).toBeChecked();
 });

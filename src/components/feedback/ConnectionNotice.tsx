@@ -5,7 +5,7 @@ import { useIsOnline } from "../../hooks/sync/useIsOnline";
 import { Notice } from "./Notice";
 
 /** Says "needs connection" on a screen whose content, such as a form, stays visible offline. */
-export function ConnectionNotice(): ReactElement | null {
+export function ConnectionNotice({ message }: { message?: string }): ReactElement | null {
   const { t } = useTranslation();
   if (useIsOnline()) return null;
   return (
@@ -13,7 +13,7 @@ export function ConnectionNotice(): ReactElement | null {
       tone="neutral"
       icon="cloud-offline-outline"
       title={t("states.needsConnectionTitle")}
-      message={t("states.needsConnectionMessage")}
+      message={message ?? t("states.needsConnectionMessage")}
     />
   );
 }

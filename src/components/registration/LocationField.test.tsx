@@ -1,16 +1,16 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { foregroundChanged } from "../../store/connectivitySlice";
+import { pressControl } from "../../testing/actions";
 import { advanceTime } from "../../testing/renderApp";
 import { renderRegistration } from "../../testing/renderRegistration";
-import { pressButton } from "../../testing/userActions";
 
 const POSITION = { lat: 18.6298, lng: 73.7997 };
 
 async function captureFix(accuracyM: number) {
   const { services } = await renderRegistration();
   services.location.fix = { ...POSITION, accuracyM };
-  await pressButton("Use my location");
+  await pressControl("Use my location");
   return services.location;
 }
 
@@ -46,7 +46,7 @@ test("an inaccurate fix is not submitted, even after an attempt to move its pin"
   await captureFix(240);
 
   await movePin();
-  await pressButton("Submit for approval");
+  await pressControl("Submit for approval");
 
   expect(screen.getByRole("alert", { name: "Mark your shop’s location." })).toBeOnTheScreen();
 });
@@ -64,7 +64,7 @@ test("the pin is placed manually after the permission is denied", async () => {
   const { services } = await renderRegistration("undetermined");
   services.location.permission.promptResult = "denied";
 
-  await pressButton("Use my location");
+  await pressControl("Use my location");
   await movePin();
 
   expect(screen.getByText("Pin placed by hand")).toBeOnTheScreen();
@@ -72,7 +72,7 @@ test("the pin is placed manually after the permission is denied", async () => {
 
 test("a blocked permission offers Settings until it is granted there", async () => {
   const { services, store } = await renderRegistration("blocked");
-  await pressButton("Open Settings");
+  await pressControl("Open Settings");
 
   act(() => void store.dispatch(foregroundChanged(false)));
   services.location.permission.status = "granted";
@@ -86,7 +86,7 @@ test("says so when location services are switched off", async () => {
   const { services } = await renderRegistration();
   services.location.areServicesEnabled = false;
 
-  await pressButton("Use my location");
+  await pressControl("Use my location");
 
   expect(screen.getByText(/Location is switched off/)).toBeOnTheScreen();
 });
@@ -95,7 +95,7 @@ test("allows another attempt after the location provider fails", async () => {
   const { services } = await renderRegistration();
   jest.spyOn(services.location, "watchPosition").mockRejectedValue(new Error("No provider"));
 
-  await pressButton("Use my location");
+  await pressControl("Use my location");
 
   expect(screen.getByText(/Your location was not found/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Use my location" })).toBeEnabled();

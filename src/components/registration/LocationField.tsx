@@ -20,6 +20,8 @@ import { Notice } from "../feedback/Notice";
 import { Field } from "../forms/Field";
 import { ShopMap } from "./ShopMap";
 
+const MAP_HEIGHT = 220;
+
 interface Props {
   value: ShopLocation | null;
   error?: string;
@@ -44,7 +46,11 @@ export function LocationField({ value, error, onChange }: Props): ReactElement {
     <Field error={error}>
       <View style={styles.content}>
         {(displayedLocation || isPinMovable) && (
-          <ShopMap location={displayedLocation} onPinChange={isPinMovable ? movePin : undefined} />
+          <ShopMap
+            location={displayedLocation}
+            height={MAP_HEIGHT}
+            onPinChange={isPinMovable ? movePin : undefined}
+          />
         )}
         <LocationMessage capture={capture} hasLocation={value !== null} />
         <Button

@@ -14,6 +14,8 @@ import { Skeleton } from "../feedback/Skeleton";
 import { ZoomablePhoto } from "../media/ZoomablePhoto";
 import { ShopMap } from "./ShopMap";
 
+const MAP_HEIGHT = 132;
+
 interface Props {
   shop: ShopDetail;
   /** The owner's sign-in number. */
@@ -54,7 +56,7 @@ export function ShopDetails({ shop, phone, hasCallButtons }: Props): ReactElemen
           />
         )}
       </RowGroup>
-      <ShopMap location={shop} />
+      <ShopMap location={shop} height={MAP_HEIGHT} />
     </>
   );
 }
@@ -64,7 +66,7 @@ export function ShopDetailsSkeleton(): ReactElement {
     <>
       <Skeleton height={160} borderRadius={radii.card} />
       <RowCardSkeleton />
-      <Skeleton height={160} borderRadius={radii.card} />
+      <Skeleton height={MAP_HEIGHT} borderRadius={radii.card} />
     </>
   );
 }

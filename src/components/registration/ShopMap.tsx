@@ -10,6 +10,7 @@ import { Badge } from "../common/Badge";
 
 interface Props extends Pick<PinMapProps, "onPinChange"> {
   location: ShopLocation | null;
+  height: number;
 }
 
 function getAccuracyCircle(location: ShopLocation | null): PinMapProps["accuracyCircle"] {
@@ -18,13 +19,13 @@ function getAccuracyCircle(location: ShopLocation | null): PinMapProps["accuracy
 }
 
 /** The shop's pin, with its accuracy and whether it was placed manually. */
-export function ShopMap({ location, onPinChange }: Props): ReactElement {
+export function ShopMap({ location, height, onPinChange }: Props): ReactElement {
   const { t } = useTranslation();
   const { PinMap } = useServices().map;
   const accuracyM = location?.locationAccuracyM ?? null;
   const isAccurate = isAccuracyAcceptable(accuracyM);
   return (
-    <View style={[styles.frame, onPinChange && styles.editableFrame]}>
+    <View style={[styles.frame, { height }]}>
       <PinMap
         pin={location}
         pinLabel={t("shop.location")}
@@ -51,10 +52,8 @@ const styles = StyleSheet.create({
   frame: {
     backgroundColor: colors.photoPlaceholder,
     borderRadius: radii.card,
-    height: 160,
     overflow: "hidden",
   },
-  editableFrame: { height: 220 },
   // At the top, because the map provider's attribution must stay visible at the bottom.
   badges: {
     end: spacing.sm,

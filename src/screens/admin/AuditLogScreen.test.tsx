@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
 import type { AuditLogEntry } from "../../api/generated";
+import { pressControl } from "../../testing/actions";
 import { buildPage } from "../../testing/adminFactories";
 import { renderAdminApp } from "../../testing/renderAdminApp";
 import { openScreen } from "../../testing/renderApp";
-import { pressButton } from "../../testing/userActions";
 
 const EVENT: AuditLogEntry = {
   id: "event-1",
@@ -39,7 +39,7 @@ test("opened from a user, it requests only that user's events", async () => {
   const { api } = await renderAdminApp();
   await openScreen("EditUser", { userId: "leader-1" });
 
-  await pressButton("Change history");
+  await pressControl("Change history");
 
   expect(api.getRequests("GET /admin/audit-log")[0]?.query).toEqual({ userId: "leader-1" });
 });

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
+import { pressControl } from "../../testing/actions";
 import { renderAdminApp } from "../../testing/renderAdminApp";
 import { openScreen } from "../../testing/renderApp";
-import { pressButton } from "../../testing/userActions";
 
 test("marks a team leader who has no dealers", async () => {
   await renderAdminApp();
@@ -16,7 +16,7 @@ test("offers to add the first team leader", async () => {
   await renderAdminApp({ users: [] });
   await openScreen("Tabs", { screen: "DealerMappingTab" });
 
-  await pressButton("Add a team leader");
+  await pressControl("Add a team leader");
 
   expect(screen.getByRole("radio", { name: "Team leader" })).toBeChecked();
 });

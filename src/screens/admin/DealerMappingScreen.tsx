@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 
 import { useUserPagesInfiniteQuery } from "../../api/pagedApi";
 import { TeamLeaderCard } from "../../components/admin/TeamLeaderCard";
-import { AppText } from "../../components/common/AppText";
 import { Screen } from "../../components/common/Screen";
 import { SearchBar } from "../../components/common/SearchBar";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { NoMatchesState } from "../../components/feedback/NoMatchesState";
+import { Notice } from "../../components/feedback/Notice";
 import { PagedListView } from "../../components/feedback/PagedListView";
 import { RowCardSkeleton } from "../../components/feedback/RowCardSkeleton";
 import { useOnlineList } from "../../hooks/admin/useOnlineList";
@@ -34,7 +34,7 @@ export function DealerMappingScreen(): ReactElement {
         header={
           <>
             <SearchBar {...search.inputProps} placeholder={t("dealerMapping.search")} />
-            <AppText variant="caption">{t("dealerMapping.hint")}</AppText>
+            <Notice tone="info" icon="information-circle" message={t("dealerMapping.hint")} />
           </>
         }
         emptyState={

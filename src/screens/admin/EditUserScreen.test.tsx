@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
 import type { UserDetail } from "../../api/generated";
+import { fillField, pressControl } from "../../testing/actions";
 import { buildDealer, buildTeamLeader } from "../../testing/adminFactories";
 import { renderAdminApp } from "../../testing/renderAdminApp";
 import { advanceTime, openScreen } from "../../testing/renderApp";
-import { pressButton, pressRadio, typeText } from "../../testing/userActions";
 
 const UPDATE_ROUTE = "PATCH /admin/users/{id}";
 
@@ -21,8 +21,8 @@ test("sends only the edited field, so another admin's edit is kept", async () =>
   api.publishEvent("user_changed", ["dealer-1"]);
   await advanceTime(2000);
 
-  await typeText("Name", "Shree Wheels");
-  await pressButton("Save");
+  await fillField("Name", "Shree Wheels");
+  await pressControl("Save");
 
   expect(api.getRequests(UPDATE_ROUTE)[0]?.body).toEqual({ name: "Shree Wheels" });
 });
@@ -30,7 +30,7 @@ test("sends only the edited field, so another admin's edit is kept", async () =>
 test("states the consequences before deactivating a dealer", async () => {
   const api = await renderUser(buildDealer({ openLeadCount: 18 }));
 
-  await pressButton("Deactivate");
+  await pressControl("Deactivate");
 
   expect(screen.getByText("18 open leads go back to their team leaders.")).toBeOnTheScreen();
   expect(api.getRequests(UPDATE_ROUTE)).toEqual([]);
@@ -39,8 +39,8 @@ test("states the consequences before deactivating a dealer", async () => {
 test("reactivates an inactive user", async () => {
   const api = await renderUser(buildDealer({ status: "inactive" }));
 
-  await pressButton("Reactivate");
-  await pressButton("Reactivate");
+  await pressControl("Reactivate");
+  await pressControl("Reactivate");
 
   expect(api.getRequests(UPDATE_ROUTE)[0]?.body).toEqual({ status: "active" });
 });
@@ -53,9 +53,9 @@ test("a refused role change is an error on the role field", async () => {
     params: { field: "role" },
   });
 
-  await pressRadio("Dealer");
-  await pressButton("Save");
-  await pressButton("Confirm");
+  await pressControl("Dealer", "radio");
+  await pressControl("Save");
+  await pressControl("Confirm");
 
   expect(screen.getByRole("alert", { name: /sale waiting for approval/ })).toBeOnTheScreen();
 });
@@ -70,14 +70,14 @@ test("the last admin cannot be deactivated", async () => {
 describe("deactivating a team leader who has experts", () => {
   async function openConfirmation() {
     const api = await renderUser(buildTeamLeader({ expertCount: 12 }));
-    await pressButton("Deactivate");
+    await pressControl("Deactivate");
     return api;
   }
 
   test("requires a successor", async () => {
     const api = await openConfirmation();
 
-    await pressButton("Deactivate");
+    await pressControl("Deactivate");
 
     expect(screen.getByRole("alert", { name: "Choose an active team leader." })).toBeOnTheScreen();
     expect(api.getRequests(UPDATE_ROUTE)).toEqual([]);
@@ -86,7 +86,7 @@ describe("deactivating a team leader who has experts", () => {
   test("does not offer that leader as the successor", async () => {
     await openConfirmation();
 
-    await pressButton("Team leader who takes over: Choose");
+    await pressControl("Team leader who takes over: Choose");
 
     expect(screen.getByRole("radio", { name: /Arjun Nair/ })).toBeOnTheScreen();
     expect(screen.queryByRole("radio", { name: /Kavita Rao/ })).toBeNull();
@@ -95,9 +95,9 @@ describe("deactivating a team leader who has experts", () => {
   test("sends the successor", async () => {
     const api = await openConfirmation();
 
-    await pressButton("Team leader who takes over: Choose");
-    await pressRadio(/Arjun Nair/);
-    await pressButton("Deactivate");
+    await pressControl("Team leader who takes over: Choose");
+    await pressControl(/Arjun Nair/, "radio");
+    await pressControl("Deactivate");
 
     expect(api.getRequests(UPDATE_ROUTE)[0]?.body).toEqual({
       status: "inactive",

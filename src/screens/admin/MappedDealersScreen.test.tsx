@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
+import { pressControl } from "../../testing/actions";
 import { buildDealer, buildDealerMapping } from "../../testing/adminFactories";
 import { renderAdminApp } from "../../testing/renderAdminApp";
 import { openScreen } from "../../testing/renderApp";
-import { pressButton, pressRadio } from "../../testing/userActions";
 
 async function renderMappings() {
   const { api } = await renderAdminApp({
@@ -17,7 +17,7 @@ async function renderMappings() {
 test("offers only dealers who are not mapped yet", async () => {
   await renderMappings();
 
-  await pressButton("Map a dealer");
+  await pressControl("Map a dealer");
 
   expect(screen.getByRole("radio")).toHaveTextContent(/Highway Wheels/);
 });
@@ -25,8 +25,8 @@ test("offers only dealers who are not mapped yet", async () => {
 test("maps the chosen dealer", async () => {
   const api = await renderMappings();
 
-  await pressButton("Map a dealer");
-  await pressRadio(/Highway Wheels/);
+  await pressControl("Map a dealer");
+  await pressControl(/Highway Wheels/, "radio");
 
   expect(api.getRequests("POST /admin/dealer-mappings")[0]?.body).toEqual({
     dealerId: "dealer-2",
@@ -38,8 +38,8 @@ test("shows the reason when the server refuses a mapping", async () => {
   const api = await renderMappings();
   api.setError("POST /admin/dealer-mappings", { status: 422, code: "invalid_dealer" });
 
-  await pressButton("Map a dealer");
-  await pressRadio(/Highway Wheels/);
+  await pressControl("Map a dealer");
+  await pressControl(/Highway Wheels/, "radio");
 
   expect(screen.getByText("Choose an active dealer.")).toBeOnTheScreen();
 });
@@ -47,8 +47,8 @@ test("shows the reason when the server refuses a mapping", async () => {
 test("unmaps a dealer after a confirmation", async () => {
   const api = await renderMappings();
 
-  await pressButton("Unmap Shree Tyres");
-  await pressButton("Unmap");
+  await pressControl("Unmap Shree Tyres");
+  await pressControl("Unmap");
 
   expect(api.database.dealerMappings.get("mapping-1")?.active).toBe(false);
 });

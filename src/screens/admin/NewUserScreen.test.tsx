@@ -1,21 +1,21 @@
 import { screen } from "@testing-library/react-native";
 
+import { fillField, pressControl } from "../../testing/actions";
 import { renderAdminApp } from "../../testing/renderAdminApp";
 import { openScreen } from "../../testing/renderApp";
-import { pressButton, pressRadio, typeText } from "../../testing/userActions";
 
 async function renderFilledForm() {
   const app = await renderAdminApp();
   await openScreen("NewUser", { role: "dealer" });
-  await typeText("Name", "Om Tyres");
-  await typeText("Mobile number", "98765 00031");
+  await fillField("Name", "Om Tyres");
+  await fillField("Mobile number", "98765 00031");
   return app;
 }
 
 test("creates a dealer without a territory", async () => {
   const { api } = await renderFilledForm();
 
-  await pressButton("Save");
+  await pressControl("Save");
 
   expect(api.getRequests("POST /admin/users")[0]?.body).toEqual({
     role: "dealer",
@@ -29,8 +29,8 @@ test("creates a dealer without a territory", async () => {
 test("an expert requires a territory and a team leader", async () => {
   const { api } = await renderFilledForm();
 
-  await pressRadio("Workshop expert");
-  await pressButton("Save");
+  await pressControl("Workshop expert", "radio");
+  await pressControl("Save");
 
   expect(screen.getAllByRole("alert")).toHaveLength(2);
   expect(api.getRequests("POST /admin/users")).toEqual([]);
@@ -44,7 +44,7 @@ test("a duplicate phone number is an error on its field", async () => {
     params: { field: "phone" },
   });
 
-  await pressButton("Save");
+  await pressControl("Save");
 
   expect(screen.getByRole("alert", { name: /already has this number/ })).toBeOnTheScreen();
   expect(screen.getByLabelText("Mobile number")).toHaveDisplayValue("98765 00031");
@@ -53,7 +53,7 @@ test("a duplicate phone number is an error on its field", async () => {
 test("asks before discarding the input", async () => {
   await renderFilledForm();
 
-  await pressButton("Back");
+  await pressControl("Back");
 
   expect(screen.getByRole("heading", { name: "Discard what you entered?" })).toBeOnTheScreen();
 });

@@ -1,10 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
 
 import type { Registration } from "../../api/generated";
+import { pressControl } from "../../testing/actions";
 import { buildRegistration } from "../../testing/adminFactories";
 import { renderAdminApp } from "../../testing/renderAdminApp";
 import { advanceTime, openScreen } from "../../testing/renderApp";
-import { pressButton, pressRadio } from "../../testing/userActions";
 
 const REVIEW_ROUTE = "POST /admin/registrations/{id}/review";
 
@@ -15,8 +15,8 @@ async function renderReview(overrides: Partial<Registration> = {}) {
 }
 
 async function selectTeamLeader() {
-  await pressButton("Team leader: Choose");
-  await pressRadio(/Kavita Rao/);
+  await pressControl("Team leader: Choose");
+  await pressControl(/Kavita Rao/, "radio");
 }
 
 test("shows the accuracy and that the pin was placed manually", async () => {
@@ -29,7 +29,7 @@ test("shows the accuracy and that the pin was placed manually", async () => {
 test("an approval requires a territory and a team leader", async () => {
   await renderReview();
 
-  await pressButton("Approve");
+  await pressControl("Approve");
 
   expect(screen.getByRole("alert", { name: "Choose a territory." })).toBeOnTheScreen();
   expect(screen.getByRole("alert", { name: "Choose an active team leader." })).toBeOnTheScreen();
@@ -39,7 +39,7 @@ test("an approval defaults to the chosen team leader's territory", async () => {
   const { api } = await renderReview();
 
   await selectTeamLeader();
-  await pressButton("Approve");
+  await pressControl("Approve");
 
   expect(api.getRequests(REVIEW_ROUTE)[0]?.body).toEqual({
     decision: "approve",
@@ -57,7 +57,7 @@ test("a team leader who was deactivated meanwhile is an error on that field", as
   });
 
   await selectTeamLeader();
-  await pressButton("Approve");
+  await pressControl("Approve");
 
   expect(screen.getByRole("alert", { name: "Choose an active team leader." })).toBeOnTheScreen();
 });
@@ -65,9 +65,9 @@ test("a team leader who was deactivated meanwhile is an error on that field", as
 test("a rejection sends its reason", async () => {
   const { api } = await renderReview();
 
-  await pressButton("Reject");
-  await pressRadio("Location is wrong");
-  await pressButton("Reject registration");
+  await pressControl("Reject");
+  await pressControl("Location is wrong", "radio");
+  await pressControl("Reject registration");
 
   expect(api.getRequests(REVIEW_ROUTE)[0]?.body).toEqual({
     decision: "reject",
@@ -80,7 +80,7 @@ test("says so when another admin decided first", async () => {
   api.setError(REVIEW_ROUTE, { status: 409, code: "registration_already_reviewed" });
 
   await selectTeamLeader();
-  await pressButton("Approve");
+  await pressControl("Approve");
 
   expect(screen.getByText("This registration was already decided.")).toBeOnTheScreen();
 });

@@ -1,13 +1,14 @@
 import { screen } from "@testing-library/react-native";
 
+import { fillField, pressControl } from "../../testing/actions";
 import { buildDealerMapping, buildRegistration } from "../../testing/adminFactories";
 import { renderAdminApp } from "../../testing/renderAdminApp";
-import { pressButton, pressRadio, typeText } from "../../testing/userActions";
+import { advanceTime } from "../../testing/renderApp";
 
 test("leads the admin of an empty database to the checklist", async () => {
   await renderAdminApp({ users: [], territories: [] });
 
-  await pressButton("Continue");
+  await pressControl("Continue");
 
   expect(screen.getByRole("button", { name: "Add a territory" })).toBeOnTheScreen();
 });
@@ -22,8 +23,9 @@ test("shows no set-up prompt once a dealer is mapped", async () => {
 test("sends the search and status to the server", async () => {
   const { api } = await renderAdminApp();
 
-  await pressRadio("Rejected");
-  await typeText("Name, mobile or shop", " patil ");
+  await pressControl("Rejected", "radio");
+  await fillField("Name, mobile or shop", " patil ");
+  await advanceTime(500);
 
   expect(api.getRequests("GET /admin/registrations").at(-1)?.query).toEqual({
     status: "rejected",
@@ -34,7 +36,7 @@ test("sends the search and status to the server", async () => {
 test("a card opens its review", async () => {
   await renderAdminApp({ registrations: [buildRegistration()] });
 
-  await pressButton(/Patil Tyre Works/);
+  await pressControl(/Patil Tyre Works/);
 
   expect(screen.getByRole("button", { name: "Call Ramesh Patil" })).toBeOnTheScreen();
 });

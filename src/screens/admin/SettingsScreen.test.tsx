@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { pressControl } from "../../testing/actions";
 import {
   buildDealer,
   buildDealerMapping,
@@ -8,7 +9,6 @@ import {
 } from "../../testing/adminFactories";
 import { renderAdminApp } from "../../testing/renderAdminApp";
 import { openScreen } from "../../testing/renderApp";
-import { pressButton } from "../../testing/userActions";
 
 const users = [buildTeamLeader(), buildDealer()];
 const dealerMappings = [buildDealerMapping()];
@@ -28,7 +28,7 @@ test.each([
 ])("the checklist step %j opens %j", async (step, expectedTitle, records) => {
   await renderSettings(records);
 
-  await pressButton(step);
+  await pressControl(step);
 
   expect(screen.getByRole("heading", { name: expectedTitle })).toBeOnTheScreen();
 });

@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
+import { fillField, pressControl } from "../../testing/actions";
 import { buildTeamLeader, buildTerritory } from "../../testing/adminFactories";
 import { renderAdminApp } from "../../testing/renderAdminApp";
 import { openScreen } from "../../testing/renderApp";
-import { pressButton, pressRadio, typeText } from "../../testing/userActions";
 
 const UPDATE_ROUTE = "PATCH /admin/territories/{id}";
 
@@ -16,8 +16,8 @@ async function renderTerritory(territory = buildTerritory()) {
 test("sends only the edited field", async () => {
   const api = await renderTerritory();
 
-  await typeText("Points per tyre", "75");
-  await pressButton("Save");
+  await fillField("Points per tyre", "75");
+  await pressControl("Save");
 
   expect(api.getRequests(UPDATE_ROUTE)[0]?.body).toEqual({ pointsPerTyre: 75 });
 });
@@ -25,9 +25,9 @@ test("sends only the edited field", async () => {
 test("clears the default dealer", async () => {
   const api = await renderTerritory();
 
-  await pressButton("Default dealer: Shree Tyres");
-  await pressRadio("None");
-  await pressButton("Save");
+  await pressControl("Default dealer: Shree Tyres");
+  await pressControl("None", "radio");
+  await pressControl("Save");
 
   expect(api.getRequests(UPDATE_ROUTE)[0]?.body).toEqual({ defaultDealerId: null });
 });
@@ -40,8 +40,8 @@ test("a duplicate name is an error on its field", async () => {
     params: { field: "name" },
   });
 
-  await typeText("Name", "Nashik");
-  await pressButton("Save");
+  await fillField("Name", "Nashik");
+  await pressControl("Save");
 
   expect(screen.getByRole("alert", { name: /already has this name/ })).toBeOnTheScreen();
 });
@@ -49,7 +49,7 @@ test("a duplicate name is an error on its field", async () => {
 test("creates a missing mapping of the default dealer", async () => {
   const api = await renderTerritory(buildTerritory({ unmappedTeamLeaders: [buildTeamLeader()] }));
 
-  await pressButton("Map now");
+  await pressControl("Map now");
 
   expect(api.getRequests("POST /admin/dealer-mappings")[0]?.body).toEqual({
     dealerId: "dealer-1",

@@ -1,9 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { pressControl } from "../../testing/actions";
 import { buildPage, buildTeamLeader } from "../../testing/adminFactories";
 import { renderAdminApp } from "../../testing/renderAdminApp";
 import { advanceTime, openScreen } from "../../testing/renderApp";
-import { pressButton, pressRadio } from "../../testing/userActions";
 
 async function renderUsers() {
   const app = await renderAdminApp();
@@ -12,8 +12,8 @@ async function renderUsers() {
 }
 
 async function selectFilter(label: string, option: string) {
-  await pressButton(label);
-  await pressRadio(option);
+  await pressControl(label);
+  await pressControl(option, "radio");
 }
 
 test("sends the filters to the server", async () => {
@@ -36,7 +36,7 @@ test("Clear filters restores the list after no matches", async () => {
   await selectFilter("Role", "Dealer");
 
   api.setResponse("GET /admin/users", buildPage(buildTeamLeader()));
-  await pressButton("Clear filters");
+  await pressControl("Clear filters");
 
   expect(screen.getByRole("button", { name: /Kavita Rao/ })).toBeOnTheScreen();
 });
@@ -45,7 +45,7 @@ test("Add user starts with the filtered role", async () => {
   await renderUsers();
 
   await selectFilter("Role", "Dealer");
-  await pressButton("Add user");
+  await pressControl("Add user");
 
   expect(screen.getByRole("radio", { name: "Dealer" })).toBeChecked();
 });

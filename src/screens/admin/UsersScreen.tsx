@@ -1,16 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { useUserPagesInfiniteQuery } from "../../api/pagedApi";
 import { UserCard } from "../../components/admin/UserCard";
 import { UserFilterChips, type UserFilters } from "../../components/admin/UserFilterChips";
-import { Button } from "../../components/common/Button";
+import { Icon } from "../../components/common/Icon";
 import { Screen } from "../../components/common/Screen";
 import { SearchBar } from "../../components/common/SearchBar";
+import { Touchable } from "../../components/common/Touchable";
 import { NoMatchesState } from "../../components/feedback/NoMatchesState";
 import { PagedListView } from "../../components/feedback/PagedListView";
 import { RowCardSkeleton } from "../../components/feedback/RowCardSkeleton";
+import { colors, radii, spacing } from "../../constants/theme";
 import { useOnlineList } from "../../hooks/admin/useOnlineList";
 import { useSearch } from "../../hooks/admin/useSearch";
 import { usePagedList } from "../../hooks/sync/usePagedList";
@@ -44,17 +47,33 @@ export function UsersScreen(): ReactElement {
         emptyState={<NoMatchesState onClear={clearFilters} />}
         header={
           <>
-            <SearchBar {...search.inputProps} placeholder={t("users.search")} />
+            <View style={styles.searchRow}>
+              <View style={styles.search}>
+                <SearchBar {...search.inputProps} placeholder={t("users.search")} />
+              </View>
+              <Touchable
+                aria-label={t("users.add")}
+                onPress={() => navigation.navigate("NewUser", { role })}
+                style={styles.addButton}
+              >
+                <Icon name="person-add" color={colors.onPrimary} />
+              </Touchable>
+            </View>
             <UserFilterChips filters={filters} onChange={setFilters} />
-            <Button
-              label={t("users.add")}
-              icon="person-add-outline"
-              variant="outlined"
-              onPress={() => navigation.navigate("NewUser", { role })}
-            />
           </>
         }
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  searchRow: { flexDirection: "row", gap: spacing.sm },
+  search: { flex: 1 },
+  addButton: {
+    alignItems: "center",
+    backgroundColor: colors.primary,
+    borderRadius: radii.card,
+    justifyContent: "center",
+  },
+});

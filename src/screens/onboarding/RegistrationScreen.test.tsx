@@ -1,31 +1,32 @@
 import { screen } from "@testing-library/react-native";
 
-import { renderApp } from "../../testing/renderApp";
+import { fillField, pressControl } from "../../testing/actions";
+import { advanceTime, renderApp } from "../../testing/renderApp";
 import { renderRegistration, signInWithPhone } from "../../testing/renderRegistration";
-import { pressButton, typeText } from "../../testing/userActions";
 
 async function renderFilledForm() {
   const app = await renderRegistration();
-  await pressButton("Use my location");
-  await pressButton("Take shop photo");
-  await pressButton("Take photo");
-  await typeText("Shop name", " Patil Tyre Works ");
-  await typeText("Owner name", "Ramesh Patil");
-  await typeText("Shop address", "Old Highway, Chinchwad");
-  await typeText("Pincode", "४११ ०१९");
+  await pressControl("Use my location");
+  await pressControl("Take shop photo");
+  await pressControl("Take photo");
+  await fillField("Shop name", " Patil Tyre Works ");
+  await fillField("Owner name", "Ramesh Patil");
+  await fillField("Shop address", "Old Highway, Chinchwad");
+  await fillField("Pincode", "४११ ०१९");
+  await advanceTime(500);
   return app;
 }
 
 async function returnToSignIn() {
-  await pressButton("Back");
-  await pressButton("Back to sign-in");
+  await pressControl("Back");
+  await pressControl("Back to sign-in");
 }
 
 test("submits normalised values and opens Awaiting approval", async () => {
   const { api } = await renderFilledForm();
-  await typeText("Second number", "098765 00012");
+  await fillField("Second number", "098765 00012");
 
-  await pressButton("Submit for approval");
+  await pressControl("Submit for approval");
 
   expect(api.getRequests("POST /registrations")[0]?.body).toEqual({
     shopName: "Patil Tyre Works",
@@ -46,7 +47,7 @@ test("submits normalised values and opens Awaiting approval", async () => {
 test("an empty form marks every field but the second number", async () => {
   await renderRegistration();
 
-  await pressButton("Submit for approval");
+  await pressControl("Submit for approval");
 
   expect(screen.getAllByRole("alert")).toHaveLength(6);
 });
@@ -54,10 +55,10 @@ test("an empty form marks every field but the second number", async () => {
 test("a retry after a failed submission needs no new input or upload", async () => {
   const { api } = await renderFilledForm();
   api.setError("POST /registrations", "network_error");
-  await pressButton("Submit for approval");
+  await pressControl("Submit for approval");
 
   api.setError("POST /registrations", null);
-  await pressButton("Submit for approval");
+  await pressControl("Submit for approval");
 
   expect(screen.getByRole("heading", { name: "Awaiting approval" })).toBeOnTheScreen();
   expect(api.getRequests("POST /media")).toHaveLength(1);
@@ -70,7 +71,7 @@ test.each([
   const { api } = await renderFilledForm();
   api.setError(route, { status: 422, code, params });
 
-  await pressButton("Submit for approval");
+  await pressControl("Submit for approval");
 
   expect(screen.getByRole("alert", { name: expected })).toBeOnTheScreen();
 });
@@ -90,7 +91,7 @@ test("the text, location and photo survive a restart", async () => {
 test("the draft is deleted after the submission", async () => {
   const { store } = await renderFilledForm();
 
-  await pressButton("Submit for approval");
+  await pressControl("Submit for approval");
 
   expect(store.getState().drafts.items).toEqual([]);
 });
@@ -100,7 +101,7 @@ test.each([
   ["9876500099", ""],
 ])("after a return to sign-in, the shop name for %s is %j", async (phone, expected) => {
   await renderRegistration();
-  await typeText("Shop name", "Patil Tyre Works");
+  await fillField("Shop name", "Patil Tyre Works");
 
   await returnToSignIn();
   await signInWithPhone(phone);

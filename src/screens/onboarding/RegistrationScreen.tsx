@@ -5,11 +5,11 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../components/common/Button";
 import { HeaderCaption } from "../../components/common/HeaderCaption";
 import { SectionHeader } from "../../components/common/SectionHeader";
-import { WrapRow } from "../../components/common/WrapRow";
 import { ConfirmSheet } from "../../components/feedback/ConfirmSheet";
 import { ConnectionNotice } from "../../components/feedback/ConnectionNotice";
 import { FormScreen } from "../../components/forms/FormScreen";
 import { FormTextField } from "../../components/forms/FormTextField";
+import { PHONE_FIELD_PROPS } from "../../components/forms/TextField";
 import { PhotoField } from "../../components/media/PhotoField";
 import { LocationField } from "../../components/registration/LocationField";
 import { RejectionNotice } from "../../components/registration/RejectionNotice";
@@ -33,7 +33,7 @@ export function RegistrationScreen(): ReactElement {
       form={form}
       actions={<Button label={t("registration.submit")} onPress={submitForm} />}
     >
-      <ConnectionNotice />
+      <ConnectionNotice message={t("registration.offlineMessage")} />
       <RejectionNotice />
       <SectionHeader title={t("shop.details")} />
       <FormTextField
@@ -58,25 +58,22 @@ export function RegistrationScreen(): ReactElement {
         autoCapitalize="words"
         multiline
       />
-      <WrapRow>
-        <FormTextField
-          form={form}
-          name="pincode"
-          nextName="secondaryPhone"
-          label={t("shop.pincode")}
-          autoComplete="postal-code"
-          inputMode="numeric"
-          isLeftToRight
-        />
-        <FormTextField
-          form={form}
-          name="secondaryPhone"
-          label={t("shop.secondaryPhone")}
-          placeholder={t("common.optional")}
-          inputMode="tel"
-          isLeftToRight
-        />
-      </WrapRow>
+      <FormTextField
+        form={form}
+        name="pincode"
+        nextName="secondaryPhone"
+        label={t("shop.pincode")}
+        autoComplete="postal-code"
+        inputMode="numeric"
+        isLeftToRight
+      />
+      <FormTextField
+        {...PHONE_FIELD_PROPS}
+        form={form}
+        name="secondaryPhone"
+        label={t("shop.secondaryPhone")}
+        placeholder={t("common.optional")}
+      />
       <SectionHeader title={t("shop.location")} />
       <LocationField
         value={location.field.value}

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
+import { fillField, pressControl } from "../../testing/actions";
 import { buildShop } from "../../testing/adminFactories";
 import { advanceTime, renderApp } from "../../testing/renderApp";
-import { pressButton, typeText } from "../../testing/userActions";
 
 const PENDING_ACCOUNT = { status: "pending", shop: buildShop() } as const;
 const REJECTED_ACCOUNT = {
@@ -25,7 +25,7 @@ test.each(["Notifications", "Language", "My shop", "Privacy", "Delete account"])
   async (name) => {
     await renderApp({ account: PENDING_ACCOUNT });
 
-    await pressButton(name);
+    await pressControl(name);
 
     expect(screen.getByRole("heading", { name })).toBeOnTheScreen();
   },
@@ -41,9 +41,9 @@ test("a rejected expert sees the reason", async () => {
 test("a resubmission keeps the values that were not edited", async () => {
   const { api } = await renderApp({ account: REJECTED_ACCOUNT });
 
-  await pressButton("Edit and resubmit");
-  await typeText("Shop address", "Shop 4, Old Highway");
-  await pressButton("Submit for approval");
+  await pressControl("Edit and resubmit");
+  await fillField("Shop address", "Shop 4, Old Highway");
+  await pressControl("Submit for approval");
 
   expect(api.getRequests("PUT /registrations/me")[0]?.body).toMatchObject({
     shopName: "Patil Tyre Works",

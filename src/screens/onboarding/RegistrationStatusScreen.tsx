@@ -15,6 +15,7 @@ import { Wordmark } from "../../components/common/Wordmark";
 import { ConnectionNotice } from "../../components/feedback/ConnectionNotice";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { NotificationBell } from "../../components/notifications/NotificationBell";
+import { NotificationPermissionCard } from "../../components/notifications/NotificationPermissionCard";
 import { ApprovalSteps } from "../../components/registration/ApprovalSteps";
 import { RejectionNotice } from "../../components/registration/RejectionNotice";
 import { useAccount } from "../../hooks/sync/useAccount";
@@ -70,6 +71,7 @@ export function RegistrationStatusScreen({
         ) : (
           <ApprovalSteps submittedAt={shop?.submittedAt ?? createdAt} />
         )}
+        <NotificationPermissionCard isDismissible />
         <RowGroup>
           {MENU_ITEMS.map(({ routeName, icon, titleKey }) => (
             <ListRow
