@@ -15,6 +15,7 @@ import { Icon } from "../common/Icon";
 import { Skeleton } from "../feedback/Skeleton";
 import { AttachmentImage } from "../media/AttachmentImage";
 import { BadgeRow } from "./BadgeRow";
+import { UserStatusBadge } from "./UserStatusBadge";
 
 const PHOTO_SIZE = 88;
 
@@ -42,14 +43,18 @@ export const RegistrationCard = memo(function RegistrationCard({
       <View style={styles.details}>
         <AppText variant="emphasis">{registration.shopName}</AppText>
         <AppText variant="caption">{registration.ownerName}</AppText>
-        <AppText variant="small">
+        <AppText variant="small" numberOfLines={3}>
           {registration.address} {registration.pincode}
         </AppText>
         <BadgeRow>
-          <Badge
-            {...STATUS_APPEARANCES[status]}
-            label={[t(`userStatuses.${status}`), formatAge(registration.submittedAt)].join(" · ")}
-          />
+          {status === "pending" ? (
+            <Badge
+              {...STATUS_APPEARANCES.pending}
+              label={[t("userStatuses.pending"), formatAge(registration.submittedAt)].join(" · ")}
+            />
+          ) : (
+            <UserStatusBadge status={status} />
+          )}
         </BadgeRow>
       </View>
       <Icon name="chevron-forward" size={20} color={colors.secondaryText} />
