@@ -45,7 +45,11 @@ function findControlProblems() {
   const canvas = document.createElement("canvas").getContext("2d");
 
   return [...document.querySelectorAll(selector)].flatMap((control) => {
-    if (!control.checkVisibility() || control.closest("[aria-hidden=true], [inert]")) return [];
+    if (
+      !control.checkVisibility({ visibilityProperty: true }) ||
+      control.closest("[aria-hidden=true], [inert]")
+    )
+      return [];
     const label = control.getAttribute("aria-label") ?? control.textContent;
     const { width, height, left, right } = control.getBoundingClientRect();
     if (!/[\p{L}\p{N}]/u.test(label)) return [`Unlabelled control ${control.outerHTML}`];
