@@ -146,8 +146,10 @@ async def test_rolled_back_change_publishes_nothing(connector, session_factory, 
     socket = await connector.subscribe_user(team.expert)
 
     async with session_factory() as session:
-        await publish_lead_event(session, lead=lead)
+        await session.begin()
+        publish_lead_event(session, lead=lead)
         await session.rollback()
+        await session.commit()
 
     assert await socket.drain_events() == []
 
@@ -157,6 +159,6 @@ async def test_recipient_count_is_not_limited_by_the_payload_size(connector, ses
     user_ids = [*(uuid4() for _ in range(5000)), team.expert.id]
 
     async with session_factory.begin() as session:
-        await publish_event(session, LiveEventType.RESYNC, user_ids=user_ids)
+        publish_event(session, LiveEventType.RESYNC, user_ids=user_ids)
 
     assert await socket.drain_events() == [build_event("resync")]

@@ -45,7 +45,7 @@ def collect_recipients(sockets, scenario, create_client, session_factory):
         # Events arrive in commit order, so this one marks the end.
         async with session_factory.begin() as session:
             user_ids = [scenario.callers[name].id for name in sockets]
-            await publish_event(session, LiveEventType.READY, user_ids=user_ids)
+            publish_event(session, LiveEventType.READY, user_ids=user_ids)
         recipients = {}
         async with asyncio.timeout(20):
             for name, socket in sockets.items():

@@ -36,7 +36,7 @@ class LiveSocket:
         """Return the events committed so far. They precede a marker that is published now."""
         marker_id = uuid4()
         async with self.session_factory.begin() as session:
-            await publish_event(
+            publish_event(
                 session, LiveEventType.HEARTBEAT, record_id=marker_id, user_ids=[self.user.id]
             )
         events = []

@@ -76,7 +76,7 @@ async def delete_account(context: ServiceContext, actor: User | None, user_id: U
     if shop := await find_shop(session, user):
         is_personal_media |= Media.id == shop.photo_id
         await session.delete(shop)
-        await publish_event(
+        publish_event(
             session, LiveEventType.REGISTRATION_CHANGED, record_id=shop.id, include_admins=True
         )
     await propagate_user_change(context, user)

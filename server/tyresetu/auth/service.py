@@ -37,4 +37,4 @@ async def sign_in(context: ServiceContext, phone: str, code: str) -> SignInResul
 async def sign_out(context: ServiceContext, user: User) -> None:
     revoke_tokens(user)
     await context.session.execute(delete(Device).where(Device.user_id == user.id))
-    await publish_account_event(context.session, user_id=user.id)
+    publish_account_event(context.session, user_id=user.id)

@@ -84,4 +84,4 @@ async def anonymize_lead(context: ServiceContext, lead: Lead) -> None:
         lead.lost_reason = ERASED_TEXT
     if lead.closed_at is None:
         await apply_lead_event(context, lead, LeadEventType.CLOSED_AS_LOST, actor=None)
-    await publish_lead_event(context.session, lead=lead)
+    publish_lead_event(context.session, lead=lead)

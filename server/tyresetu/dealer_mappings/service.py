@@ -117,7 +117,7 @@ async def set_mapping_active(
         old_value=None if active else mapping.dealer_id,
         new_value=mapping.dealer_id if active else None,
     )
-    await publish_event(
+    publish_event(
         context.session,
         LiveEventType.DEALER_MAPPING_CHANGED,
         record_id=mapping.id,

@@ -71,7 +71,5 @@ async def redeliver_notifications(context: ServiceContext) -> bool:
         notification.attempt_count += 1
         has_attempts_left = notification.attempt_count < MAX_ATTEMPT_COUNT
         notification.next_attempt_at = context.now + delay if has_attempts_left else None
-        await announce_notification(
-            context.session, notification_id=notification.id, user_id=notification.user_id
-        )
+        announce_notification(context.session, notification)
     return len(notifications) == BATCH_SIZE

@@ -68,4 +68,4 @@ async def allot_lead(context: ServiceContext, user: User, lead_id: UUID, dealer_
     await context.session.execute(
         delete(Notification).filter_by(lead_id=lead.id, user_id=previous_dealer_id, sale_id=None)
     )
-    await publish_lead_event(context.session, lead=lead, previous_dealer_id=previous_dealer_id)
+    publish_lead_event(context.session, lead=lead, previous_dealer_id=previous_dealer_id)

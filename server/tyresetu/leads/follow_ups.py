@@ -22,7 +22,7 @@ async def apply_follow_up(
         await context.adapters.push_service.schedule_reminder(
             context.session, lead_id=lead.id, user_id=author.id, due_date=follow_up.next_date
         )
-    await publish_lead_event(context.session, lead=lead)
+    publish_lead_event(context.session, lead=lead)
 
 
 async def create_follow_up(

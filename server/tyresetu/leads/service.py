@@ -57,7 +57,7 @@ async def create_lead(context: ServiceContext, expert: User, body: LeadInput) ->
     await apply_lead_event(context, lead, LeadEventType.CREATED, actor=expert)
     if dealer_id:
         await assign_dealer(context, lead, dealer_id, actor=None)
-    await publish_lead_event(session, lead=lead)
+    publish_lead_event(session, lead=lead)
 
 
 async def resolve_changes(
@@ -94,7 +94,7 @@ async def update_lead(
         await apply_lead_event(context, lead, LeadEventType.CATEGORY_CHANGED, actor=user)
     if "vehicle_photo_id" in changes:
         await detach_unused_media(context, previous_photo_id)
-    await publish_lead_event(context.session, lead=lead)
+    publish_lead_event(context.session, lead=lead)
 
 
 async def close_lead(context: ServiceContext, user: User, lead_id: UUID, reason: str) -> None:
@@ -102,7 +102,7 @@ async def close_lead(context: ServiceContext, user: User, lead_id: UUID, reason:
     check_lead_action(user, lead, LeadAction.CLOSE_AS_LOST)
     lead.lost_reason = reason
     await apply_lead_event(context, lead, LeadEventType.CLOSED_AS_LOST, actor=user)
-    await publish_lead_event(context.session, lead=lead)
+    publish_lead_event(context.session, lead=lead)
 
 
 async def reopen_lead(context: ServiceContext, user: User, lead_id: UUID) -> None:
@@ -115,4 +115,4 @@ async def reopen_lead(context: ServiceContext, user: User, lead_id: UUID) -> Non
     await apply_lead_event(context, lead, LeadEventType.REOPENED, actor=user)
     if dealer_id:
         await assign_dealer(context, lead, dealer_id, actor=user)
-    await publish_lead_event(context.session, lead=lead)
+    publish_lead_event(context.session, lead=lead)

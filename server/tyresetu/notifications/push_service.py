@@ -1,9 +1,9 @@
 from dataclasses import dataclass
 from datetime import date, timedelta
 from typing import Protocol
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -78,24 +78,22 @@ class DatabasePushService:
         payload: NotificationPayload,
     ) -> None:
         now = self.clock()
-        notification_id = await session.scalar(
-            insert(Notification)
-            .values(
-                user_id=user_id,
-                type=notification_type,
-                params=NotificationParams.model_validate(payload).model_dump(mode="json"),
-                lead_id=payload.lead_id,
-                sale_id=payload.sale_id,
-                due_date=payload.due_date,
-                attempt_count=1,
-                next_attempt_at=now + FIRST_RETRY_DELAY,
-                created_at=now,
-            )
-            .on_conflict_do_nothing()
-            .returning(Notification.id)
+        notification = Notification(
+            id=uuid4(),
+            user_id=user_id,
+            type=notification_type,
+            params=NotificationParams.model_validate(payload).model_dump(mode="json"),
+            lead_id=payload.lead_id,
+            sale_id=payload.sale_id,
+            due_date=payload.due_date,
+            attempt_count=1,
+            next_attempt_at=now + FIRST_RETRY_DELAY,
+            created_at=now,
         )
-        if notification_id is not None:
-            await announce_notification(session, notification_id=notification_id, user_id=user_id)
+        if payload.due_date and await is_repeated_reminder(session, notification):
+            return
+        session.add(notification)
+        announce_notification(session, notification)
 
     async def schedule_reminder(
         self, session: AsyncSession, *, lead_id: UUID, user_id: UUID, due_date: date | None
@@ -120,9 +118,19 @@ class DatabasePushService:
         )
 
 
-async def announce_notification(
-    session: AsyncSession, *, notification_id: UUID, user_id: UUID
-) -> None:
-    await publish_event(
-        session, LiveEventType.NOTIFICATION_PENDING, record_id=notification_id, user_ids=[user_id]
+async def is_repeated_reminder(session: AsyncSession, reminder: Notification) -> bool:
+    earlier_id = await session.scalar(
+        select(Notification.id).filter_by(
+            user_id=reminder.user_id, lead_id=reminder.lead_id, due_date=reminder.due_date
+        )
+    )
+    return earlier_id is not None
+
+
+def announce_notification(session: AsyncSession, notification: Notification) -> None:
+    publish_event(
+        session,
+        LiveEventType.NOTIFICATION_PENDING,
+        record_id=notification.id,
+        user_ids=[notification.user_id],
     )

@@ -38,4 +38,4 @@ async def publish_sale_change(
         await context.adapters.push_service.send_notification(
             context.session, user_id=user_id, notification_type=notification_type, payload=payload
         )
-    await publish_sale_event(context.session, sale=sale, lead=lead)
+    publish_sale_event(context.session, sale=sale, lead=lead)

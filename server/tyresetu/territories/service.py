@@ -72,7 +72,7 @@ async def publish_territory_event(context: ServiceContext, territory: Territory)
     member_ids = await context.session.scalars(
         select(User.id).where(User.territory_id == territory.id, User.status == UserStatus.ACTIVE)
     )
-    await publish_event(
+    publish_event(
         context.session,
         LiveEventType.TERRITORY_CHANGED,
         record_id=territory.id,

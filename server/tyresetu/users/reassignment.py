@@ -67,7 +67,7 @@ async def move_experts(
         )
         .values(user_id=team_leader_id)
     )
-    await publish_event(
+    publish_event(
         context.session,
         LiveEventType.RESYNC,
         user_ids=[*expert_ids, *previous_leader_ids, team_leader_id],
@@ -128,7 +128,7 @@ async def unallot_open_leads(context: ServiceContext, actor: User | None, dealer
     rows = await context.session.execute(
         select(leads.c.expert_id, leads.c.team_leader_id).distinct().add_cte(insert_events.cte())
     )
-    await publish_event(
+    publish_event(
         context.session,
         LiveEventType.RESYNC,
         user_ids=[user_id for row in rows for user_id in row],

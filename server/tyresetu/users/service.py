@@ -107,11 +107,11 @@ async def propagate_user_change(context: ServiceContext, user: User) -> None:
     shop_values = (shop.shop_name, shop.pincode) if shop else ()
     user.search_text = build_search_text(user.name, user.phone, *shop_values)
     if shop:
-        await publish_event(
+        publish_event(
             session, LiveEventType.REGISTRATION_CHANGED, record_id=shop.id, include_admins=True
         )
-    await publish_account_event(session, user_id=user.id)
-    await publish_event(
+    publish_account_event(session, user_id=user.id)
+    publish_event(
         session,
         LiveEventType.USER_CHANGED,
         record_id=user.id,
