@@ -42,7 +42,7 @@ export default defineConfig({
     {
       ...SERVER_OPTIONS,
       name: "Preview",
-      command: `npx expo export dev/preview && npx expo serve dev/preview --port ${PREVIEW_PORT}`,
+      command: `npx expo export dev/preview && npx expo serve dev/preview/dist --port ${PREVIEW_PORT}`,
       cwd: PROJECT_DIRECTORY,
       env: EXPO_ENVIRONMENT,
       url: PREVIEW_URL,

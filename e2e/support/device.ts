@@ -31,6 +31,8 @@ export function getDeviceValue<Key extends keyof DeviceState>(
 
 /** Disconnects the browser. The preview's own files still load, as an installed app's would. */
 export async function disconnectNetwork(page: Page) {
+  // Chromium treats a document that Playwright fulfils as public, and asks before it calls loopback.
+  await page.context().grantPermissions(["local-network-access"], { origin: PREVIEW_URL });
   await page.route(`${PREVIEW_URL}/**`, async (route) =>
     route.fulfill({ response: await route.fetch() }),
   );
@@ -47,4 +49,9 @@ export async function reconnectNetwork(page: Page) {
 /** Leaves the simulated dialer, SMS composer or Settings. */
 export async function returnToApp(page: Page) {
   await page.getByRole("button", { name: "Return to TyreSetu" }).click();
+}
+
+/** Unloads the app but stays on its origin, where the device state can still be changed. */
+export async function closeApp(page: Page) {
+  await page.goto("/preview.css");
 }

@@ -25,6 +25,13 @@ body {
   outline: none;
 }
 
+/* A covered screen keeps its layout on a phone. Under display: none, FlashList measures rows as
+   0 px high and can stay blank afterwards. */
+#root [aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* Camera and map stand-ins */
 .scene,
 .map {
