@@ -6,6 +6,7 @@ import { fitContainer, type Size } from "react-native-zoom-toolkit";
 
 import { colors, spacing } from "../../constants/theme";
 import { useImageSource } from "../../hooks/media/useImageSource";
+import { useIsOnline } from "../../hooks/sync/useIsOnline";
 import type { LabelledAttachment } from "../../types/attachment";
 import { isPdf } from "../../utils/attachments";
 import { AppText } from "../common/AppText";
@@ -20,7 +21,10 @@ export function ViewerPage({ attachment, label, containerSize }: Props): ReactEl
   const { t } = useTranslation();
   const source = useImageSource(attachment, "full");
   const [aspectRatio, setAspectRatio] = useState<number>();
-  const [hasFailed, setHasFailed] = useState(false);
+  const isOnline = useIsOnline();
+  const [wasOnlineAtFailure, setWasOnlineAtFailure] = useState<boolean>();
+  // A change of connectivity repeats a failed download.
+  const hasFailed = wasOnlineAtFailure === isOnline;
 
   if (!source || hasFailed) {
     const icon = isPdf(attachment) ? "document-text" : "image-outline";
@@ -48,7 +52,7 @@ export function ViewerPage({ attachment, label, containerSize }: Props): ReactEl
         allowDownscaling={false}
         draggable={false}
         onLoad={({ source: { width, height } }) => setAspectRatio(width / height)}
-        onError={() => setHasFailed(true)}
+        onError={() => setWasOnlineAtFailure(isOnline)}
         style={StyleSheet.absoluteFill}
       />
     </View>

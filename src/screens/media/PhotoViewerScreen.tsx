@@ -13,6 +13,8 @@ import { colors, sizes, spacing } from "../../constants/theme";
 import type { RootScreenProps } from "../../navigation/types";
 import { isPdf } from "../../utils/attachments";
 
+const MAX_ZOOM = 4;
+
 export function PhotoViewerScreen({ route }: RootScreenProps<"PhotoViewer">): ReactElement | null {
   const { items, initialIndex } = route.params;
   const { t } = useTranslation();
@@ -63,9 +65,14 @@ export function PhotoViewerScreen({ route }: RootScreenProps<"PhotoViewer">): Re
               ref={galleryRef}
               data={items}
               initialIndex={initialIndex}
+              maxScale={MAX_ZOOM}
               tapOnEdgeToItem={false}
               onIndexChange={setIndex}
-              renderItem={(page) => <ViewerPage {...page} containerSize={gallerySize} />}
+              renderItem={(page, pageIndex) => (
+                <View aria-hidden={pageIndex !== index}>
+                  <ViewerPage {...page} containerSize={gallerySize} />
+                </View>
+              )}
             />
           )}
         </View>
