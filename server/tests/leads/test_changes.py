@@ -114,6 +114,13 @@ async def test_won_lead_cannot_be_reopened(leader_client, team, factory):
     assert_error(await leader_client.post(f"/leads/{lead.id}/reopening"), 409, "lead_not_lost")
 
 
+async def test_promoted_expert_cannot_reopen_their_own_lead(expert_client, team, factory):
+    lead = await factory.create_lead(team.expert, status="lost")
+    await factory.update_record(team.expert, role="team_leader", team_leader_id=team.expert.id)
+
+    assert_error(await expert_client.post(f"/leads/{lead.id}/reopening"), 403, "forbidden")
+
+
 class TestReopening:
     @pytest.fixture
     async def reopen_lead(self, leader_client, lead):
