@@ -5,9 +5,8 @@ from uuid import UUID
 
 from sqlalchemy import RowMapping, ScalarSelect, SQLColumnExpression, exists, select
 
-from tyresetu.authorization.scopes import build_lead_scope
+from tyresetu.authorization.scopes import build_lead_scope, configure_query_plans
 from tyresetu.context import ServiceContext
-from tyresetu.core.database import force_custom_plans
 from tyresetu.core.pagination import fetch_page
 from tyresetu.core.schemas import Page, SortOrder
 from tyresetu.leads.actions import list_allowed_actions
@@ -20,7 +19,7 @@ from tyresetu.leads.schemas import (
     TyreCondition,
 )
 from tyresetu.media.urls import build_media_url
-from tyresetu.models import Lead, Role, User
+from tyresetu.models import Lead, User
 
 DUPLICATE_WINDOW = timedelta(days=30)
 MAX_CACHED_LEAD_COUNT = 500
@@ -54,8 +53,7 @@ def build_summary_fields(user: User, row: RowMapping) -> dict[str, Any]:
 async def list_leads(
     context: ServiceContext, user: User, query: LeadListQuery
 ) -> Page[LeadSummary]:
-    if user.role != Role.EXPERT:
-        await force_custom_plans(context.session)
+    await configure_query_plans(context.session, user)
     filters = build_list_filters(user, query, context.today)
     rows, next_cursor = await fetch_page(
         context.session,

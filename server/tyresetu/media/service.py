@@ -1,8 +1,9 @@
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from hashlib import sha256
 from uuid import uuid4
 
-from anyio import CapacityLimiter, to_thread
 from sqlalchemy import func, select
 
 from tyresetu.authorization.scopes import build_media_scope
@@ -21,8 +22,8 @@ UNAPPROVED_DAILY_FILE_LIMIT = 30
 # PDF readers accept the header anywhere in the first 1024 bytes.
 PDF_HEADER_SEARCH_BYTES = 1024
 
-# Bounds the memory that decoded images take in one process.
-image_limiter = CapacityLimiter(2)
+# Dedicated threads bound the memory of decoded images: the allocator retains it per thread.
+image_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image")
 
 
 @dataclass(frozen=True)
@@ -76,7 +77,8 @@ async def store_upload(context: ServiceContext, uploader: User | Registrant, con
     """Store a photo or PDF and return its URL."""
     if len(content) > MAX_UPLOAD_BYTES:
         raise ApiError(ErrorCode.FILE_TOO_LARGE, max_bytes=MAX_UPLOAD_BYTES)
-    upload = await to_thread.run_sync(process_upload, content, limiter=image_limiter)
+    loop = asyncio.get_running_loop()
+    upload = await loop.run_in_executor(image_executor, process_upload, content)
     if upload.kind == MediaKind.PDF and not is_approved(uploader):
         raise ApiError(ErrorCode.PHOTO_REQUIRED, field="file")
 
