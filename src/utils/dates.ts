@@ -46,3 +46,13 @@ export interface DateRange {
 export function getMonthRange(month: string): DateRange {
   return { from: `${month}-01`, to: addDays(`${addMonths(month, 1)}-01`, -1) };
 }
+
+export function listDates(month: string): string[] {
+  const { from, to } = getMonthRange(month);
+  return Array.from({ length: new Date(to).getUTCDate() }, (_, index) => addDays(from, index));
+}
+
+/** Returns 0 for Sunday to 6 for Saturday. */
+export function getWeekdayIndex(date: string): number {
+  return new Date(date).getUTCDay();
+}

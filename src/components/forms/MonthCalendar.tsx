@@ -1,14 +1,23 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Calendar, type DateData } from "react-native-calendars";
 
 import { colors, radii, spacing, tones } from "../../constants/theme";
-import { addMonths, type DateRange, getMonth, getToday } from "../../utils/dates";
+import {
+  addMonths,
+  type DateRange,
+  getMonth,
+  getToday,
+  getWeekdayIndex,
+  listDates,
+} from "../../utils/dates";
 import { formatFullDate, formatMonth } from "../../utils/formatDates";
 import { AppText } from "../common/AppText";
 import { IconButton } from "../common/IconButton";
 import { Touchable } from "../common/Touchable";
+
+/** Just under a seventh, so that a rounding error cannot wrap Saturday. */
+const DAY_WIDTH_PERCENT = 14.28;
 
 export interface DateLimits {
   minDate?: string;
@@ -20,7 +29,7 @@ interface Props extends DateLimits {
   onSelectDate: (date: string) => void;
 }
 
-/** The library lays out the days; names and labels come from the app's locale files. */
+/** One month, from Sunday to Saturday, with the names of the app's locale files. */
 export function MonthCalendar({
   selection,
   onSelectDate,
@@ -30,28 +39,27 @@ export function MonthCalendar({
   const { t } = useTranslation();
   const [month, setMonth] = useState(() => getMonth(selection?.to ?? getToday()));
 
-  function renderDay({ date }: { date?: DateData }): ReactElement | null {
-    if (!date) return null;
-    const { dateString, day } = date;
-    const isEndpoint = dateString === selection?.from || dateString === selection?.to;
-    const isInside = selection !== null && dateString > selection.from && dateString < selection.to;
-    const isDisabled = dateString < minDate || dateString > maxDate;
+  function renderDay(date: string, index: number): ReactElement {
+    const isEndpoint = date === selection?.from || date === selection?.to;
+    const isInside = selection !== null && date > selection.from && date < selection.to;
+    const isDisabled = date < minDate || date > maxDate;
     return (
       <Touchable
-        aria-label={formatFullDate(dateString)}
+        key={date}
+        aria-label={formatFullDate(date)}
         aria-selected={isEndpoint || isInside}
         disabled={isDisabled}
-        onPress={() => onSelectDate(dateString)}
+        onPress={() => onSelectDate(date)}
         style={[
           styles.day,
-          dateString === getToday() && styles.today,
+          date === getToday() && styles.today,
           isInside && styles.inside,
           isEndpoint && styles.endpoint,
           isDisabled && styles.disabled,
         ]}
       >
         <AppText isBold={isEndpoint} color={isEndpoint ? colors.onPrimary : colors.text}>
-          {day}
+          {index + 1}
         </AppText>
       </Touchable>
     );
@@ -76,14 +84,11 @@ export function MonthCalendar({
           onPress={() => setMonth(addMonths(month, 1))}
         />
       </View>
-      <Calendar
-        key={month}
-        current={`${month}-01`}
-        customHeader={WeekdayNames}
-        dayComponent={renderDay}
-        hideExtraDays
-        theme={{ weekVerticalMargin: 0 }}
-      />
+      <WeekdayNames />
+      <View style={styles.days}>
+        <View style={{ width: `${getWeekdayIndex(`${month}-01`) * DAY_WIDTH_PERCENT}%` }} />
+        {listDates(month).map(renderDay)}
+      </View>
     </View>
   );
 }
@@ -105,12 +110,13 @@ const styles = StyleSheet.create({
   calendar: { marginHorizontal: -spacing.md },
   row: { alignItems: "center", flexDirection: "row", marginBottom: spacing.xs },
   column: { flex: 1 },
+  days: { flexDirection: "row", flexWrap: "wrap" },
   day: {
     alignItems: "center",
-    alignSelf: "stretch",
     borderRadius: radii.round,
     justifyContent: "center",
     minWidth: 0,
+    width: `${DAY_WIDTH_PERCENT}%`,
   },
   today: { borderColor: colors.primary, borderWidth: 1 },
   inside: { backgroundColor: tones.primary.tint },
