@@ -5,8 +5,11 @@ import pytest
 from sqlalchemy import select, text
 
 from tests.support.api import assert_error, read_json
+from tests.support.concurrency import race_with_transaction, wait_until
 from tests.support.sales import build_tyres
 from tyresetu.models import Lead, LeadEvent, PointsEntry, Sale
+from tyresetu.users.schemas import UserChanges
+from tyresetu.users.service import update_user
 
 COUNT_BLOCKED_TRANSACTIONS = text(
     "SELECT count(*) FROM pg_stat_activity"
@@ -19,13 +22,16 @@ def run_concurrently(session_factory):
     """Run requests whose transactions are certain to overlap; successful responses come first."""
 
     async def run_requests(*requests):
-        async with asyncio.timeout(30):
-            async with session_factory.begin() as session:
-                await session.execute(select(Lead.id).with_for_update())
-                responses = asyncio.gather(*requests)
-                while await session.scalar(COUNT_BLOCKED_TRANSACTIONS) < 2:
-                    await session.execute(text("SELECT pg_stat_clear_snapshot()"))
-            return sorted(await responses, key=lambda response: response.status_code)
+        async with session_factory.begin() as session:
+
+            async def are_requests_blocked():
+                await session.execute(text("SELECT pg_stat_clear_snapshot()"))
+                return await session.scalar(COUNT_BLOCKED_TRANSACTIONS) >= 2
+
+            await session.execute(select(Lead.id).with_for_update())
+            responses = asyncio.gather(*requests)
+            await wait_until(are_requests_blocked)
+        return sorted(await responses, key=lambda response: response.status_code)
 
     return run_requests
 
@@ -101,3 +107,16 @@ async def test_two_reversals_write_one_entry(sales, admin, run_concurrently):
 
     assert_error(failure, 409, "sale_already_reversed")
     assert await sales.get_balance() == 0
+
+
+async def test_review_that_waits_for_a_team_change_is_refused(app, sales, team, admin, factory):
+    sale = await sales.create_pending_sale()
+    changes = UserChanges(team_leader_id=(await factory.create_user("team_leader")).id)
+
+    response = await race_with_transaction(
+        app,
+        lambda context: update_user(context, admin, team.expert.id, changes),
+        sales.post_review(sale),
+    )
+
+    assert_error(response, 404, "not_found")

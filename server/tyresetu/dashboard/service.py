@@ -5,7 +5,7 @@ from typing import Any
 
 from sqlalchemy import Select, func, null, select
 
-from tyresetu.authorization.scopes import build_lead_scope, build_sale_scope
+from tyresetu.authorization.scopes import build_lead_scope, build_sale_scope, configure_query_plans
 from tyresetu.context import ServiceContext
 from tyresetu.dashboard.schemas import Dashboard, FollowUpCounts, LeadCounts, SaleCounts
 from tyresetu.leads.filters import IS_CLOSED, IS_OPEN, NEEDS_DEALER, build_follow_up_filter
@@ -35,6 +35,7 @@ def select_counts(user: User, today: date) -> Select[*tuple[Any, ...]]:
 
 
 async def get_dashboard(context: ServiceContext, user: User) -> Dashboard:
+    await configure_query_plans(context.session, user)
     result = await context.session.execute(select_counts(user, context.today))
     counts = result.mappings().one()
     return Dashboard(

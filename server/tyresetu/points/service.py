@@ -2,7 +2,11 @@ from datetime import date
 
 from sqlalchemy import ColumnElement, Select, and_, func, select
 
-from tyresetu.authorization.scopes import build_points_scope, build_sale_scope
+from tyresetu.authorization.scopes import (
+    build_points_scope,
+    build_sale_scope,
+    configure_query_plans,
+)
 from tyresetu.context import ServiceContext
 from tyresetu.core.clock import get_india_date, get_month_bounds
 from tyresetu.core.pagination import PageQuery, fetch_page
@@ -46,6 +50,7 @@ def select_points_summary(user: User, today: date) -> Select[int, int, int]:
 
 
 async def get_ledger_page(context: ServiceContext, user: User, query: PageQuery) -> LedgerPage:
+    await configure_query_plans(context.session, user)
     scope = build_points_scope(user)
     rows, next_cursor = await fetch_page(
         context.session,

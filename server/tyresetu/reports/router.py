@@ -27,14 +27,14 @@ def build_csv_response(
 
 @router.get("/reports", response_model=Report, responses=CSV_RESPONSES)
 async def get_report(
-    request: Request, context: Context, _user: AdminUser, query: Annotated[ReportQuery, Query()]
+    request: Request, context: Context, user: AdminUser, query: Annotated[ReportQuery, Query()]
 ) -> Report | StreamingResponse:
     """With format=csv, one row for each expert with activity in the range."""
     metric_filter = service.build_metric_filter(query, context.today)
     if query.format == ReportFormat.CSV:
         chunks = exports.stream_expert_csv(request.app.state.session_factory, metric_filter)
         return build_csv_response(chunks, "experts", metric_filter)
-    return await service.get_report(context, metric_filter)
+    return await service.get_report(context, user, metric_filter)
 
 
 @router.get("/reports/ledger", response_class=StreamingResponse, responses=CSV_RESPONSES)

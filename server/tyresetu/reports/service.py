@@ -4,6 +4,7 @@ from typing import Any
 
 from sqlalchemy import ARRAY, DateTime, Label, Select, func, literal, select, text, tuple_
 
+from tyresetu.authorization.scopes import configure_query_plans
 from tyresetu.context import ServiceContext
 from tyresetu.core.clock import get_day_start, get_month_bounds
 from tyresetu.core.errors import ApiError, ErrorCode
@@ -125,7 +126,8 @@ def select_breakdowns(
     )
 
 
-async def get_report(context: ServiceContext, metric_filter: MetricFilter) -> Report:
+async def get_report(context: ServiceContext, admin: User, metric_filter: MetricFilter) -> Report:
+    await configure_query_plans(context.session, admin)
     interval = choose_trend_interval(metric_filter)
     date_ranges = split_date_range(metric_filter, interval)
     statement = select_breakdowns(metric_filter, [start_date for start_date, _ in date_ranges])

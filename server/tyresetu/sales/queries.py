@@ -2,7 +2,7 @@ from typing import Any
 
 from sqlalchemy import RowMapping, ScalarSelect, Select, SQLColumnExpression, case, func, select
 
-from tyresetu.authorization.scopes import build_lead_scope, build_sale_scope
+from tyresetu.authorization.scopes import build_lead_scope, build_sale_scope, configure_query_plans
 from tyresetu.context import ServiceContext
 from tyresetu.core.pagination import fetch_page
 from tyresetu.core.schemas import Page, SortOrder
@@ -54,6 +54,7 @@ def build_summary(row: RowMapping) -> SaleSummary:
 async def list_sales(
     context: ServiceContext, user: User, query: SaleListQuery
 ) -> Page[SaleSummary]:
+    await configure_query_plans(context.session, user)
     statement = select_summaries(user)
     if query.status:
         statement = statement.where(Sale.status == query.status)

@@ -4,7 +4,11 @@ from uuid import UUID
 
 from sqlalchemy import Select, Subquery, func, select
 
-from tyresetu.authorization.scopes import build_lead_scope, select_team_member_ids
+from tyresetu.authorization.scopes import (
+    build_lead_scope,
+    configure_query_plans,
+    select_team_member_ids,
+)
 from tyresetu.context import ServiceContext
 from tyresetu.core.clock import get_month_bounds
 from tyresetu.core.errors import ApiError, ErrorCode
@@ -74,6 +78,7 @@ async def list_experts(
     context: ServiceContext, team_leader: User, query: TeamExpertListQuery
 ) -> Page[TeamExpert]:
     """List the team. A former expert is listed only for months in which they had activity."""
+    await configure_query_plans(context.session, team_leader)
     experts = select_experts(select_team_member_ids(team_leader), query, context.today)
     statement = select(experts).where(experts.c.is_listed)
     if query.search:
@@ -119,6 +124,7 @@ async def get_expert(
 
 
 async def list_dealers(context: ServiceContext, team_leader: User) -> list[TeamDealer]:
+    await configure_query_plans(context.session, team_leader)
     open_lead_counts = (
         select(Lead.dealer_id, func.count().label("lead_count"))
         .where(build_lead_scope(team_leader), IS_OPEN)
