@@ -58,7 +58,7 @@ export const LedgerEntryRow = memo(function LedgerEntryRow({
 });
 
 const styles = StyleSheet.create({
-  // A border stands in for the card shadow, which would show at each joint between rows.
+  // A border replaces the card shadow, which would be visible between adjacent rows.
   row: {
     backgroundColor: colors.card,
     borderColor: tones.neutral.tint,

@@ -4,11 +4,11 @@ import { StyleSheet, View } from "react-native";
 
 import type { TrendBucket, TrendInterval } from "../../api/generated";
 import { colors, radii, spacing } from "../../constants/theme";
-import { getMonth } from "../../utils/dates";
-import { formatDateRange, formatDayMonth, formatMonth } from "../../utils/formatDates";
+import { formatDateRange } from "../../utils/formatDates";
 import { formatLeadCounts } from "../../utils/reports/formatMetrics";
 import { AppText } from "../common/AppText";
 import { Card } from "../common/Card";
+import { Direction, useDirection } from "../common/Direction";
 import { IconButton } from "../common/IconButton";
 import { SectionHeader } from "../common/SectionHeader";
 import { SERIES_COLORS, TrendChart } from "./TrendChart";
@@ -21,14 +21,12 @@ interface Props {
 /** The trend chart, with the exact figures of the selected bucket; initially the latest. */
 export function TrendCard({ buckets, interval }: Props): ReactElement | null {
   const { t } = useTranslation();
+  const direction = useDirection();
   const [selectedDate, setSelectedDate] = useState<string>();
   const bucket = buckets.find(({ startDate }) => startDate === selectedDate) ?? buckets.at(-1);
   if (!bucket || buckets.length === 1) return null;
 
   const index = buckets.indexOf(bucket);
-  const labels = buckets.map(({ startDate }) =>
-    interval === "month" ? formatMonth(getMonth(startDate)) : formatDayMonth(startDate),
-  );
 
   function selectBucket(nextIndex: number): void {
     setSelectedDate(buckets[nextIndex]?.startDate);
@@ -45,8 +43,13 @@ export function TrendCard({ buckets, interval }: Props): ReactElement | null {
           </View>
         }
       />
-      <TrendChart buckets={buckets} labels={labels} selectedIndex={index} onSelect={selectBucket} />
-      <View style={styles.stepper}>
+      <TrendChart
+        buckets={buckets}
+        interval={interval}
+        selectedIndex={index}
+        onSelect={selectBucket}
+      />
+      <Direction direction="ltr" style={styles.stepper}>
         <IconButton
           icon="chevron-back"
           label={t("reports.previousPeriod")}
@@ -54,15 +57,17 @@ export function TrendCard({ buckets, interval }: Props): ReactElement | null {
           onPress={() => selectBucket(index - 1)}
         />
         <View accessible aria-live="polite" style={styles.figures}>
-          <AppText variant="label" isBold isCentered>
-            {formatDateRange({ from: bucket.startDate, to: bucket.endDate })}
-          </AppText>
-          <AppText variant="caption" isCentered>
-            {formatLeadCounts(bucket)}
-          </AppText>
-          <AppText variant="caption" isCentered>
-            {t("points.amount", { count: bucket.points })}
-          </AppText>
+          <Direction direction={direction}>
+            <AppText variant="label" isBold isCentered>
+              {formatDateRange({ from: bucket.startDate, to: bucket.endDate })}
+            </AppText>
+            <AppText variant="caption" isCentered>
+              {formatLeadCounts(bucket)}
+            </AppText>
+            <AppText variant="caption" isCentered>
+              {t("points.amount", { count: bucket.points })}
+            </AppText>
+          </Direction>
         </View>
         <IconButton
           icon="chevron-forward"
@@ -70,7 +75,7 @@ export function TrendCard({ buckets, interval }: Props): ReactElement | null {
           isDisabled={index === buckets.length - 1}
           onPress={() => selectBucket(index + 1)}
         />
-      </View>
+      </Direction>
     </Card>
   );
 }

@@ -1,8 +1,10 @@
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
-import type { TrendBucket } from "../../api/generated";
-import { colors, radii, spacing, tones, typography } from "../../constants/theme";
+import type { TrendBucket, TrendInterval } from "../../api/generated";
+import { colors, spacing, tones, typography } from "../../constants/theme";
+import { getMonth } from "../../utils/dates";
+import { formatDayMonth, formatMonth } from "../../utils/formatDates";
 import { formatNumber } from "../../utils/formatValues";
 import { getAxisTicks } from "../../utils/reports/chartAxis";
 import { AppText } from "../common/AppText";
@@ -16,17 +18,21 @@ export const SERIES_COLORS = { leadCount: colors.outline, wonCount: tones.succes
 
 interface Props {
   buckets: TrendBucket[];
-  /** One axis label per bucket. */
-  labels: string[];
+  interval: TrendInterval;
   selectedIndex: number;
   onSelect: (index: number) => void;
 }
 
 /** Paired bars of new and won leads. Screen readers use the stepper in TrendCard instead. */
-export function TrendChart({ buckets, labels, selectedIndex, onSelect }: Props): ReactElement {
+export function TrendChart({ buckets, interval, selectedIndex, onSelect }: Props): ReactElement {
   const counts = buckets.flatMap(({ leadCount, wonCount }) => [leadCount, wonCount]);
   const ticks = getAxisTicks(Math.max(...counts));
-  const hasAllLabels = labels.length <= MAX_LABEL_COUNT;
+  const hasAllLabels = buckets.length <= MAX_LABEL_COUNT;
+  const labels = buckets.map(({ startDate }) =>
+    interval === "month" && !hasAllLabels
+      ? formatMonth(getMonth(startDate))
+      : formatDayMonth(startDate),
+  );
 
   function renderBar(bucket: TrendBucket, series: keyof typeof SERIES_COLORS): ReactElement {
     const height = Math.ceil((bucket[series] / ticks[0]) * PLOT_HEIGHT);
@@ -93,12 +99,7 @@ const styles = StyleSheet.create({
   gridLine: { backgroundColor: colors.divider, height: 1 },
   plot: { flexDirection: "row", height: PLOT_HEIGHT },
   column: { alignItems: "flex-end", flex: 1, flexDirection: "row", justifyContent: "center" },
-  selected: {
-    backgroundColor: tones.primary.tint,
-    borderTopEndRadius: radii.control / 2,
-    borderTopStartRadius: radii.control / 2,
-    boxShadow: `0 3px 0 ${colors.primary}`,
-  },
+  selected: { borderBottomColor: colors.primary, borderBottomWidth: 4, marginBottom: -4 },
   bar: { borderTopEndRadius: 3, borderTopStartRadius: 3, maxWidth: 24, width: "38%" },
   labels: { flexDirection: "row", justifyContent: "space-between", paddingTop: 6 },
 });

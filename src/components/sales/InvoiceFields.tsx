@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
-import { useController } from "react-hook-form";
+import { useController, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import type { SaleFormApi } from "../../hooks/sales/useSaleForm";
 import { useSheet } from "../../hooks/useSheet";
@@ -19,6 +20,7 @@ export function InvoiceFields({ form }: { form: SaleFormApi }): ReactElement {
     field: { value: invoiceDate, onChange: setInvoiceDate },
     fieldState: { error: dateError },
   } = useController({ control: form.control, name: "invoiceDate" });
+  const { isSubmitted, isSubmitSuccessful } = useFormState({ control: form.control });
   return (
     <>
       <FormTextField
@@ -30,7 +32,7 @@ export function InvoiceFields({ form }: { form: SaleFormApi }): ReactElement {
         autoComplete="off"
         isLeftToRight
       />
-      <WrapRow>
+      <WrapRow style={isSubmitted && !isSubmitSuccessful && styles.stacked}>
         <SelectField
           label={t("sale.invoiceDate")}
           icon="calendar-outline"
@@ -59,3 +61,8 @@ export function InvoiceFields({ form }: { form: SaleFormApi }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // An error that appears and clears with each keystroke would otherwise rewrap the row.
+  stacked: { flexDirection: "column", flexWrap: "nowrap" },
+});

@@ -13,10 +13,10 @@ import { ReasonSheet } from "../forms/ReasonSheet";
 
 const REJECT_REASONS = [
   "unreadableInvoice",
-  "invoiceMismatch",
-  "wrongSerial",
   "unclearPhotos",
+  "invoiceMismatch",
   "duplicateSale",
+  "wrongSerial",
 ] as const;
 
 /** Approve and Reject. The sheets stay mounted offline, so a lost connection keeps a typed reason. */
@@ -61,6 +61,14 @@ export function ReviewActions({ sale }: { sale: SaleRecord }): ReactElement {
         tone="success"
         onConfirm={() => reviewSale({ decision: "approve" })}
       >
+        {sale.warnings.map(({ type, serial }) => (
+          <Notice
+            key={type}
+            tone="warning"
+            icon="warning"
+            title={t(`saleReview.warnings.${type}`, { serial })}
+          />
+        ))}
         <Notice
           tone={sale.points > 0 ? "success" : "neutral"}
           icon="star"

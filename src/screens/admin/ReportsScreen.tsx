@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { type ReactElement, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useGetReportQuery } from "../../api/generated";
@@ -28,6 +29,9 @@ export function ReportsScreen(): ReactElement {
   const [rangeSheet, openRangeSheet] = useSheet();
   const { data: report, error, refetch } = useResource(useGetReportQuery(toReportQuery(filters)));
 
+  // Live events do not invalidate a report, which is expensive to compute.
+  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+
   function updateFilters(changes: Partial<ReportFilters>): void {
     setFilters({ ...filters, ...changes });
   }
@@ -54,6 +58,7 @@ export function ReportsScreen(): ReactElement {
       <>
         <MetricTiles metrics={report.totals} />
         <TrendCard buckets={report.trend} interval={report.trendInterval} />
+        <ReportExportButton filters={filters} />
         {!filters.territory && (
           <ReportBreakdown
             title={t("reports.byTerritory")}
@@ -68,7 +73,6 @@ export function ReportsScreen(): ReactElement {
             onSelect={(expert) => updateFilters({ expert })}
           />
         )}
-        <ReportExportButton filters={filters} />
       </>
     );
   }

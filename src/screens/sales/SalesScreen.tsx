@@ -8,7 +8,7 @@ import { Screen } from "../../components/common/Screen";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { PagedListView } from "../../components/feedback/PagedListView";
 import { LeadCardSkeleton } from "../../components/leads/LeadCardSkeleton";
-import { SALE_STATUS_APPEARANCE, SALE_STATUSES } from "../../components/sales/saleAppearance";
+import { SALE_STATUSES } from "../../components/sales/saleAppearance";
 import { SaleCard } from "../../components/sales/SaleCard";
 import { useOpenLeadsAction } from "../../hooks/sales/useOpenLeadsAction";
 import { useSaleList } from "../../hooks/sync/useSaleList";
@@ -23,7 +23,7 @@ export function SalesScreen(): ReactElement {
 
   const emptyState = status ? (
     <EmptyState
-      icon={SALE_STATUS_APPEARANCE[status].icon}
+      icon="funnel-outline"
       tone="neutral"
       title={t("sale.emptyStatusTitle")}
       action={{
