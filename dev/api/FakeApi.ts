@@ -28,7 +28,7 @@ import {
 import { HttpError, storeRecord, type FakeRequest, type Routes } from "./routing";
 import { createSaleRoutes } from "./saleRoutes";
 
-export type Failure =
+type Failure =
   | (Pick<HttpError, "status" | "code"> & Partial<Pick<HttpError, "params">>)
   /** A response from a proxy. */
   | RawResponse

@@ -50,7 +50,7 @@ export function updateRecord<Item extends { id: string }>(
   return storeRecord(records, { ...getRecord(records, id), ...changes });
 }
 
-export interface PageQuery {
+interface PageQuery {
   cursor?: string | null;
   limit?: number;
 }

@@ -3,7 +3,7 @@ import { isAxiosError } from "axios";
 import type { ErrorCode } from "./generated";
 
 /** Failures that the server did not report. */
-export type ClientErrorCode =
+type ClientErrorCode =
   "network_error" | "invalid_response" | "storage_error" | "file_missing" | "unknown_error";
 
 export interface ApiError {

@@ -4,7 +4,7 @@ import { copyWithStructuralSharing } from "@reduxjs/toolkit/query";
 import type { ApiError } from "../api/apiError";
 import { generatedApi, type Account } from "../api/generated";
 
-export type SessionPhase =
+type SessionPhase =
   "restoring" | "storage_error" | "signed_out" | "unregistered" | "signed_in" | "disabled";
 
 interface SessionState {

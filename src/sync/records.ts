@@ -32,10 +32,6 @@ export function getSyncState(entry: OutboxEntry): SyncState {
   return entry.error ? "failed" : "waiting";
 }
 
-export function toRemoteAttachment(url: string | null): Attachment {
-  return { file: null, url };
-}
-
 export function markSynced<Data>(data: Data): WithSyncState<Data> {
   return { ...data, syncState: "synced" };
 }
@@ -43,5 +39,5 @@ export function markSynced<Data>(data: Data): WithSyncState<Data> {
 export function toSyncedItem<Item extends { vehiclePhotoUrl: string | null }>(
   item: Item,
 ): WithSyncState<Item> & { vehiclePhoto: Attachment } {
-  return { ...markSynced(item), vehiclePhoto: toRemoteAttachment(item.vehiclePhotoUrl) };
+  return { ...markSynced(item), vehiclePhoto: { file: null, url: item.vehiclePhotoUrl } };
 }

@@ -1,8 +1,8 @@
 import type { Account, LeadSale, SaleDetail } from "../api/generated";
+import { toServerAttachment } from "../utils/attachments";
 import type { OutboxEntry } from "./outboxEntry";
 import {
   getSyncState,
-  toRemoteAttachment,
   toSyncedItem,
   type LeadRecord,
   type SaleRecord,
@@ -12,10 +12,10 @@ import {
 export function toSaleRecord(sale: SaleDetail): SaleRecord {
   return {
     ...toSyncedItem(sale),
-    invoiceFile: toRemoteAttachment(sale.invoiceFileUrl),
+    invoiceFile: toServerAttachment(sale.invoiceFileUrl),
     tyres: sale.tyres.map(({ serial, photoUrls }) => ({
       serial,
-      photos: photoUrls.map(toRemoteAttachment),
+      photos: photoUrls.map(toServerAttachment),
     })),
   };
 }
@@ -55,7 +55,7 @@ export function buildUnsyncedSale(
     isLeadVisible: lead !== undefined,
     expertId: lead?.expertId ?? "",
     expertName: lead?.expertName ?? "",
-    vehiclePhoto: lead?.vehiclePhoto ?? toRemoteAttachment(null),
+    vehiclePhoto: lead?.vehiclePhoto ?? { file: null, url: null },
     vehiclePhotoUrl: lead?.vehiclePhoto.url ?? null,
     points: input.isBrandTyre ? input.quantity * pointsPerTyre : 0,
     pointsPerTyre,
