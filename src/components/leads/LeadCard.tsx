@@ -5,8 +5,8 @@ import { StyleSheet, View } from "react-native";
 
 import { sizes } from "../../constants/theme";
 import type { LeadListItem } from "../../sync/records";
-import { formatWorstCondition, getVehicleName, joinCaption } from "../../utils/leads/leadSummary";
-import { AppText } from "../common/AppText";
+import { formatWorstCondition, getVehicleName } from "../../utils/leads/leadSummary";
+import { CaptionRow } from "./CaptionRow";
 import { CATEGORY_APPEARANCE } from "./leadAppearance";
 import { LeadCallButton } from "./LeadCallButton";
 import { LeadCardBadge } from "./list/LeadCardBadge";
@@ -36,9 +36,9 @@ export const LeadCard = memo(function LeadCard({ lead, onAllot }: Props): ReactE
       }
     >
       <View style={styles.besideCallButton}>
-        <AppText variant="caption">
-          {joinCaption(getVehicleName(lead), formatWorstCondition(lead.tyreConditionCounts))}
-        </AppText>
+        <CaptionRow
+          parts={[getVehicleName(lead), formatWorstCondition(lead.tyreConditionCounts)]}
+        />
         <LeadCardBadge lead={lead} />
       </View>
     </PhotoCard>

@@ -5,6 +5,7 @@ import type { DuplicateCheckInput } from "../../api/generated";
 import { parsePhone, parseRegistrationNumber } from "../../utils/inputParsers";
 import type { LeadFormValues } from "../../utils/leads/leadForm";
 import { useDuplicateLeadCheck } from "../sync/useDuplicateLeadCheck";
+import { useIsOnline } from "../sync/useIsOnline";
 import { useDebouncedValue } from "../useDebouncedValue";
 import type { LeadForm } from "./useLeadForm";
 
@@ -17,10 +18,12 @@ function parseCheckInput(values: LeadFormValues): DuplicateCheckInput | null {
 /** Runs the 30-day duplicate check while `form` is being filled in, so that saving never waits. */
 export function useIsDuplicateLead(form: LeadForm, isEnabled: boolean): boolean {
   const checkDuplicate = useDuplicateLeadCheck();
+  const isOnline = useIsOnline();
   const input = useWatch({ control: form.control, compute: parseCheckInput });
   const debouncedInput = useDebouncedValue(input);
   const [duplicateInput, setDuplicateInput] = useState<DuplicateCheckInput | null>(null);
 
+  // Offline, only the user's own leads are checked, so a reconnection repeats the check.
   useEffect(() => {
     if (!isEnabled || !debouncedInput) return;
     let isCurrent = true;
@@ -30,7 +33,7 @@ export function useIsDuplicateLead(form: LeadForm, isEnabled: boolean): boolean 
     return () => {
       isCurrent = false;
     };
-  }, [checkDuplicate, debouncedInput, isEnabled]);
+  }, [checkDuplicate, debouncedInput, isEnabled, isOnline]);
 
   return input !== null && input === duplicateInput;
 }

@@ -152,6 +152,19 @@ describe("the duplicate warning", () => {
     expect(screen.queryByText(DUPLICATE_WARNING)).toBeNull();
   });
 
+  test("appears on reconnection for a form filled in offline", async () => {
+    const { api, services } = await renderNewLead();
+    api.setResponse("POST /leads/duplicate-check", { isDuplicate: true });
+    act(() => services.connectivity.setOnline(false));
+    await fillLeadForm();
+    await settleApp();
+
+    act(() => services.connectivity.setOnline(true));
+    await settleApp();
+
+    expect(screen.getByText(DUPLICATE_WARNING)).toBeOnTheScreen();
+  });
+
   test("still lets the lead be saved", async () => {
     const api = await fillDuplicateLead();
 

@@ -16,6 +16,9 @@ import { Notice } from "../../feedback/Notice";
 import { LeadCallButton } from "../LeadCallButton";
 import { ConditionBadges } from "./ConditionBadges";
 
+/** A longer name takes a smaller type size, so that it wraps between words beside the buttons. */
+const MAX_LARGE_NAME_LENGTH = 16;
+
 export function CustomerCard({ lead }: { lead: LeadRecord }): ReactElement {
   const { t } = useTranslation();
   const { device } = useServices();
@@ -31,7 +34,10 @@ export function CustomerCard({ lead }: { lead: LeadRecord }): ReactElement {
     <Card>
       <View style={styles.contactRow}>
         <View style={styles.contact}>
-          <AppText role="heading" variant="title">
+          <AppText
+            role="heading"
+            variant={customerName.length > MAX_LARGE_NAME_LENGTH ? "heading" : "title"}
+          >
             {customerName}
           </AppText>
           {customerPhone ? (

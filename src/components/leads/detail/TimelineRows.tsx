@@ -10,6 +10,7 @@ import { AppText } from "../../common/AppText";
 import { IconCircle } from "../../common/IconCircle";
 import { ListRow } from "../../common/ListRow";
 import { SyncBadge } from "../../sync/SyncBadge";
+import { CaptionRow } from "../CaptionRow";
 import {
   type Appearance,
   CATEGORY_APPEARANCE,
@@ -40,11 +41,12 @@ export function EventRow({ event }: { event: TimelineEvent }): ReactElement {
   return (
     <ListRow
       title={joinCaption(title, reason)}
-      subtitle={joinCaption(event.actorName, formatDateTime(event.createdAt))}
       start={
         <IconCircle {...(category ? CATEGORY_APPEARANCE[category] : EVENT_APPEARANCE[type])} />
       }
-    />
+    >
+      <CaptionRow parts={[event.actorName, formatDateTime(event.createdAt)]} />
+    </ListRow>
   );
 }
 
@@ -52,11 +54,8 @@ export function FollowUpRow({ followUp }: { followUp: TimelineFollowUp }): React
   const { t } = useTranslation();
   const { mode, note, authorName, createdAt, syncState } = followUp;
   return (
-    <ListRow
-      title={note}
-      subtitle={joinCaption(t(`followUpModes.${mode}`), authorName, formatDateTime(createdAt))}
-      start={<IconCircle icon={FOLLOW_UP_MODE_ICONS[mode]} tone="info" />}
-    >
+    <ListRow title={note} start={<IconCircle icon={FOLLOW_UP_MODE_ICONS[mode]} tone="info" />}>
+      <CaptionRow parts={[t(`followUpModes.${mode}`), authorName, formatDateTime(createdAt)]} />
       <SyncBadge syncState={syncState} />
     </ListRow>
   );

@@ -45,7 +45,7 @@ const LIGHT_VEHICLE_DRAWINGS: Record<
     height: 228,
     axles: [buildAxle(34, NARROW_TYRE), buildAxle(196, NARROW_TYRE)],
     shapes: [
-      ["tube", "M0 34H18V72M0 196H18V146M12 134H30"],
+      ["tube", "M15 34L13 70M15 196L17 146M12 134H30"],
       ["tube", "M0 80Q22 76 46 87"],
       ["metal", "M37 79L53 86Q55 91 50 92L34 85Z"],
       ["body", "M-1 64H8Q21 65 21 76Q21 84 10 86H-1"],

@@ -60,7 +60,7 @@ export function TyreConditionsField({ form, vehicleType }: Props): ReactElement 
       />
       <Field error={error}>
         <Card style={[styles.card, error !== undefined && styles.invalid]}>
-          <AppText variant="small" isCentered>
+          <AppText variant="small" tone={error ? "primary" : undefined} isCentered>
             {t("tyres.hint")}
           </AppText>
           <TyreDiagram

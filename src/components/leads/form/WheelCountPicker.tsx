@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import type { VehicleType } from "../../../api/generated";
 import { getWheelCounts } from "../../../utils/leads/tyreLayouts";
@@ -21,15 +22,21 @@ export function WheelCountPicker({ vehicleType, value, onChange }: Props): React
     <Field label={t("tyres.wheelCount")}>
       <ChipRow>
         {wheelCounts.map((wheelCount) => (
-          <Chip
-            key={wheelCount}
-            role="radio"
-            label={String(wheelCount)}
-            isSelected={wheelCount === value}
-            onPress={() => onChange(wheelCount)}
-          />
+          <View key={wheelCount} style={styles.cell}>
+            <Chip
+              role="radio"
+              label={String(wheelCount)}
+              isSelected={wheelCount === value}
+              onPress={() => onChange(wheelCount)}
+            />
+          </View>
         ))}
       </ChipRow>
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  // Four columns: seven 48 dp targets do not fit in one row.
+  cell: { width: "22.5%" },
+});
