@@ -7,6 +7,7 @@ import type { AuditEventType, AuditLogEntry } from "../../api/generated";
 import { spacing, type Tone } from "../../constants/theme";
 import { formatAuditValue } from "../../utils/admin/auditValues";
 import { formatDateTime } from "../../utils/formatDates";
+import { joinCaption } from "../../utils/leads/leadSummary";
 import { AppText } from "../common/AppText";
 import { Card } from "../common/Card";
 import { Icon, type IconName } from "../common/Icon";
@@ -34,12 +35,12 @@ interface Props {
 export const AuditEventCard = memo(function AuditEventCard({ event }: Props): ReactElement {
   const { t } = useTranslation();
   const { labelKey, icon, tone } = EVENT_APPEARANCES[event.type];
-  const origin = [event.actorName ?? t("auditLog.system"), formatDateTime(event.createdAt)];
+  const actorName = event.actorName ?? t("auditLog.system");
   return (
     <Card style={styles.card}>
       <IconCircle icon={icon} tone={tone} />
       <View accessible style={styles.details}>
-        <AppText variant="emphasis">{[event.subjectName, t(labelKey)].join(" · ")}</AppText>
+        <AppText variant="emphasis">{joinCaption(event.subjectName, t(labelKey))}</AppText>
         <View style={styles.values}>
           <AppText variant="caption">{formatAuditValue(event.type, event.oldValue)}</AppText>
           <Icon name="arrow-forward" size={14} tone="neutral" />
@@ -47,7 +48,7 @@ export const AuditEventCard = memo(function AuditEventCard({ event }: Props): Re
             {formatAuditValue(event.type, event.newValue)}
           </AppText>
         </View>
-        <AppText variant="small">{origin.join(" · ")}</AppText>
+        <AppText variant="small">{joinCaption(actorName, formatDateTime(event.createdAt))}</AppText>
       </View>
     </Card>
   );

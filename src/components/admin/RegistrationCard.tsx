@@ -8,6 +8,7 @@ import { colors, radii, spacing } from "../../constants/theme";
 import { STATUS_APPEARANCES } from "../../utils/admin/userAppearance";
 import { toServerAttachment } from "../../utils/attachments";
 import { formatAge } from "../../utils/formatDates";
+import { joinCaption } from "../../utils/leads/leadSummary";
 import { AppText } from "../common/AppText";
 import { Badge } from "../common/Badge";
 import { Card } from "../common/Card";
@@ -50,7 +51,7 @@ export const RegistrationCard = memo(function RegistrationCard({
           {status === "pending" ? (
             <Badge
               {...STATUS_APPEARANCES.pending}
-              label={[t("userStatuses.pending"), formatAge(registration.submittedAt)].join(" · ")}
+              label={joinCaption(t("userStatuses.pending"), formatAge(registration.submittedAt))}
             />
           ) : (
             <UserStatusBadge status={status} />

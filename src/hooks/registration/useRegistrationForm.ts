@@ -67,7 +67,7 @@ export function useRegistrationForm(): RegistrationForm {
 
   /** Stores the URL in the form, so that a retry does not upload the photo again. */
   async function uploadPhoto(photo: Attachment): Promise<string> {
-    const url = photo.url ?? (await uploadAttachment(photo).unwrap());
+    const url = await uploadAttachment(photo).unwrap();
     form.setValue("photo", { ...photo, url });
     return url;
   }

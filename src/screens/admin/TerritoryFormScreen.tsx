@@ -70,7 +70,9 @@ function TerritoryForm({ territory }: { territory?: TerritoryDetail }): ReactEle
       />
       {territory && (
         <>
-          <MissingMappingNotices territory={territory} />
+          {field.value?.id === territory.defaultDealerId && (
+            <MissingMappingNotices territory={territory} />
+          )}
           <RowGroup>
             <AuditLogRow filter={{ territoryId: territory.id }} />
           </RowGroup>
