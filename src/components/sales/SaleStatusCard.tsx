@@ -37,7 +37,6 @@ export function SaleStatusCard({ sale }: { sale: SaleRecord }): ReactElement {
         </View>
       )}
       <View>
-        {" "}
         <ListRow
           start={<IconCircle {...SALE_STATUS_APPEARANCE[status]} />}
           title={status === "pending" ? t("sale.awaitingApproval") : t(`saleStatuses.${status}`)}
