@@ -66,9 +66,11 @@ describe("submitting", () => {
     await typeSerial(1, SERIAL);
     await fillInvoice();
     // redux-persist logs the failed write.
-    jest.spyOn(console, "error").mockImplementationOnce(() => undefined);
+    const consoleError = jest.spyOn(console, "error").mockImplementation();
     services.keyValueStorage.beforeWrite = () => Promise.reject(new Error("SQLITE_FULL"));
     await submitSale();
+    await advanceTime(1000);
+    consoleError.mockRestore();
 
     expect(screen.getByText(/Could not save on this phone/)).toBeOnTheScreen();
     expect(getSerialField(1)).toHaveDisplayValue(SERIAL);
