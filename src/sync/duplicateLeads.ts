@@ -6,7 +6,6 @@ import { DAY_MS } from "../utils/dates";
 import { selectModifiedLeads } from "./mergedSelectors";
 
 const DUPLICATE_WINDOW_MS = 30 * DAY_MS;
-const REQUEST_TIMEOUT_MS = 2_000;
 
 /** Checks the user's own leads on the phone, then all leads on the server. Never rejects. */
 export function checkDuplicateLead({
@@ -25,7 +24,7 @@ export function checkDuplicateLead({
 
     const body = { customerPhone, regNumber };
     return client
-      .post<DuplicateCheckResult>("/leads/duplicate-check", body, { timeout: REQUEST_TIMEOUT_MS })
+      .post<DuplicateCheckResult>("/leads/duplicate-check", body)
       .then(({ data }) => data.isDuplicate)
       .catch(() => false);
   };
