@@ -54,9 +54,9 @@ function startPythonModule(...args: string[]): void {
   startProcess(PYTHON_PATH, ["-u", "-m", ...args], { cwd: SERVER_DIRECTORY });
 }
 
-function startExpo(args: string[], stdio: SpawnOptions["stdio"]): void {
+function startExpo(...args: string[]): void {
   const env = { ...process.env, ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_PORT: ports.API_PORT };
-  startProcess(EXPO_PATH, ["start", ...args], { env, stdio });
+  startProcess(EXPO_PATH, ["start", ...args], { env });
 }
 
 async function main(): Promise<void> {
@@ -69,9 +69,8 @@ async function main(): Promise<void> {
   await waitForServer(`http://127.0.0.1:${ports.API_PORT}/health`, shutdown.signal);
   startPythonModule("dev.worker");
 
-  startExpo(["dev/preview", "--port", ports.PREVIEW_PORT], ["ignore", "ignore", "inherit"]);
-  // In a terminal, this process prints the QR code for Expo Go and handles Expo's shortcut keys.
-  startExpo(["dev/phone", "--go", "--port", ports.PHONE_PORT], "inherit");
+  startExpo("dev/preview", "--port", ports.PREVIEW_PORT);
+  startExpo("dev/phone", "--go", "--port", ports.PHONE_PORT);
   for (const port of [ports.PREVIEW_PORT, ports.PHONE_PORT]) {
     await waitForServer(`http://localhost:${port}/status`, shutdown.signal);
   }

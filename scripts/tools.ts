@@ -6,7 +6,7 @@ export const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, "server");
 export const PYTHON_PATH = path.join(SERVER_DIRECTORY, ".venv/bin/python");
 export const EXPO_PATH = path.join(PROJECT_DIRECTORY, "node_modules/.bin/expo");
 
-/** Stops the Expo CLI from contacting Expo's servers and from downloading DevTools. */
+/** Lets the Expo CLI run without internet. Unless it is headless, it downloads DevTools. */
 export const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: "1",
   EXPO_NO_TELEMETRY: "1",

@@ -23,8 +23,4 @@ export class FakeKeyValueStorage implements KeyValueStorage {
     await this.beforeWrite?.(key);
     this.items.delete(key);
   }
-
-  async getAllKeys(): Promise<string[]> {
-    return [...this.items.keys()];
-  }
 }

@@ -1,7 +1,7 @@
 import type { Permission } from "../../../src/services/permission";
 import { getDeviceValue, setDeviceValue } from "../deviceState";
 
-export type PermissionKey = "cameraPermission" | "locationPermission" | "notificationPermission";
+type PermissionKey = "cameraPermission" | "locationPermission" | "notificationPermission";
 
 export function createPermission(key: PermissionKey): Permission {
   return {
