@@ -1,6 +1,7 @@
 """Who may do what to a lead in their scope. The app shows the actions that this module allows."""
 
 from enum import StrEnum, auto
+from uuid import UUID
 
 from tyresetu.core.errors import ApiError, ErrorCode
 from tyresetu.leads.transitions import TRANSITIONS, check_transition
@@ -46,16 +47,24 @@ def is_action_offered(action: LeadAction, status: LeadStatus) -> bool:
     return status not in CLOSED_LEAD_STATUSES
 
 
-def list_allowed_actions(user: User, status: LeadStatus) -> list[LeadAction]:
+def is_action_permitted(action: LeadAction, user: User, expert_id: UUID | None) -> bool:
+    # A promoted expert would go on to review a sale that credits their own points.
+    reopens_own_lead = action == LeadAction.REOPEN and user.id == expert_id
+    return user.role in ROLES_BY_ACTION[action] and not reopens_own_lead
+
+
+def list_allowed_actions(
+    user: User, status: LeadStatus, expert_id: UUID | None = None
+) -> list[LeadAction]:
     return [
         action
-        for action, roles in ROLES_BY_ACTION.items()
-        if user.role in roles and is_action_offered(action, status)
+        for action in ROLES_BY_ACTION
+        if is_action_permitted(action, user, expert_id) and is_action_offered(action, status)
     ]
 
 
 def check_lead_action(user: User, lead: Lead, action: LeadAction) -> None:
-    if user.role not in ROLES_BY_ACTION[action]:
+    if not is_action_permitted(action, user, lead.expert_id):
         raise ApiError(ErrorCode.FORBIDDEN)
     if action in EVENT_TYPE_BY_ACTION:
         check_transition(lead.status, EVENT_TYPE_BY_ACTION[action])

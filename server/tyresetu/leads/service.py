@@ -5,7 +5,6 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.orm import aliased
 
 from tyresetu.context import ServiceContext
-from tyresetu.core.errors import ApiError, ErrorCode
 from tyresetu.core.replay import compute_request_hash, find_replayed_record
 from tyresetu.leads.actions import LeadAction, check_lead_action
 from tyresetu.leads.allotment import LOCK_ACTIVE_DEALER, assign_dealer
@@ -110,9 +109,6 @@ async def reopen_lead(context: ServiceContext, user: User, lead_id: UUID) -> Non
     """Return a lost lead to its dealer, or to the leader's queue if that dealer has left."""
     lead = await lock_lead(context, user, lead_id)
     check_lead_action(user, lead, LeadAction.REOPEN)
-    # A promoted expert would go on to approve a sale that credits their own points.
-    if lead.expert_id == user.id:
-        raise ApiError(ErrorCode.FORBIDDEN)
     dealer_id = await context.session.scalar(LOCK_ACTIVE_DEALER.where(User.id == lead.dealer_id))
     lead.dealer_id = None
     lead.lost_reason = None
