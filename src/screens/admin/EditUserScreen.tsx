@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useGetUserQuery, type UserDetail } from "../../api/generated";
-import { FormLoader } from "../../components/admin/FormLoader";
+import { LiveFormLoader } from "../../components/forms/LiveFormLoader";
 import { UserChangeSheet } from "../../components/admin/UserChangeSheet";
 import { UserFields } from "../../components/admin/UserFields";
 import { UserLinks } from "../../components/admin/UserLinks";
@@ -21,9 +21,13 @@ export function EditUserScreen({ route }: RootScreenProps<"EditUser">): ReactEle
   const { t } = useTranslation();
   const resource = useResource(useGetUserQuery(route.params));
   return (
-    <FormLoader title={t("users.edit")} resource={resource} headerSkeleton={<RowCardSkeleton />}>
+    <LiveFormLoader
+      title={t("users.edit")}
+      resource={resource}
+      headerSkeleton={<RowCardSkeleton />}
+    >
       {(user) => <EditUserForm user={user} />}
-    </FormLoader>
+    </LiveFormLoader>
   );
 }
 

@@ -11,7 +11,7 @@ import {
   useReviewRegistrationMutation,
 } from "../../api/generated";
 import { AssignmentFields } from "../../components/admin/AssignmentFields";
-import { FormLoader } from "../../components/admin/FormLoader";
+import { LiveFormLoader } from "../../components/forms/LiveFormLoader";
 import { Button } from "../../components/common/Button";
 import { Screen } from "../../components/common/Screen";
 import { ScreenScrollView } from "../../components/common/ScreenScrollView";
@@ -38,7 +38,7 @@ export function RegistrationReviewScreen({
   const { t } = useTranslation();
   const resource = useResource(useGetRegistrationQuery(route.params));
   return (
-    <FormLoader
+    <LiveFormLoader
       title={t("registrationReview.title")}
       resource={resource}
       headerSkeleton={<ShopDetailsSkeleton />}
@@ -50,7 +50,7 @@ export function RegistrationReviewScreen({
           <ReviewedRegistration registration={registration} />
         )
       }
-    </FormLoader>
+    </LiveFormLoader>
   );
 }
 

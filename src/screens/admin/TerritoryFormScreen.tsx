@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { type TerritoryDetail, useGetTerritoryQuery } from "../../api/generated";
 import { AuditLogRow } from "../../components/admin/AuditLogRow";
-import { FormLoader } from "../../components/admin/FormLoader";
+import { LiveFormLoader } from "../../components/forms/LiveFormLoader";
 import { MissingMappingNotices } from "../../components/admin/MissingMappingNotices";
 import { UserPickerSheet } from "../../components/admin/UserPickerSheet";
 import { Button } from "../../components/common/Button";
@@ -27,9 +27,9 @@ function TerritoryLoader({ territoryId }: { territoryId: string }): ReactElement
   const { t } = useTranslation();
   const resource = useResource(useGetTerritoryQuery({ territoryId }));
   return (
-    <FormLoader title={t("territories.edit")} resource={resource}>
+    <LiveFormLoader title={t("territories.edit")} resource={resource}>
       {(territory) => <TerritoryForm territory={territory} />}
-    </FormLoader>
+    </LiveFormLoader>
   );
 }
 

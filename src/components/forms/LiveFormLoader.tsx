@@ -16,7 +16,7 @@ interface Props<Data> {
 }
 
 /** Shows the loading and error states of the record that a form screen starts from. */
-export function FormLoader<Data>({
+export function LiveFormLoader<Data>({
   title,
   resource,
   headerSkeleton,
