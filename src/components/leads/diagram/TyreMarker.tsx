@@ -43,7 +43,7 @@ export function TyreMarker({
   isInvalid,
   onPress,
 }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { slot, dimensions, side, isInner, hasCaption } = placement;
   const name = getTyreLabel(slot);
   const conditionText = condition ? t(`tyreConditions.${condition}`) : t("tyres.notMarked");
@@ -51,7 +51,7 @@ export function TyreMarker({
   const captionProps: AppTextProps = {
     variant: "small",
     maxFontSizeMultiplier: MAX_CAPTION_FONT_SCALE,
-    style: { textAlign: side === "left" ? "right" : "left" },
+    style: { textAlign: side === "left" ? "right" : "left", writingDirection: i18n.dir() },
   };
   const containerProps = {
     "aria-label": [name, conditionText, treadText].filter(Boolean).join(", "),

@@ -1,13 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import type { TyreCondition } from "../../../api/generated";
+import { spacing } from "../../../constants/theme";
 import type { LeadForm } from "../../../hooks/leads/useLeadForm";
 import { useTreadText } from "../../../hooks/leads/useTyreConditions";
 import type { TyreValues } from "../../../utils/leads/leadForm";
 import { TYRE_CONDITIONS } from "../../../utils/leads/leadOptions";
 import { AppText } from "../../common/AppText";
-import { WrapRow } from "../../common/WrapRow";
 import { ChoiceTile } from "../../forms/ChoiceTile";
 import { TextField } from "../../forms/TextField";
 import { CONDITION_APPEARANCE } from "../leadAppearance";
@@ -35,19 +36,20 @@ export function TyreEditor({
   return (
     <>
       <AppText variant="heading">{label}</AppText>
-      <WrapRow role="radiogroup" aria-label={label}>
+      <View role="radiogroup" aria-label={label} style={styles.grid}>
         {TYRE_CONDITIONS.map((option) => (
-          <ChoiceTile
-            key={option}
-            label={t(`tyreConditions.${option}`)}
-            icon={CONDITION_APPEARANCE[option].icon}
-            iconTone={CONDITION_APPEARANCE[option].tone}
-            isInline
-            isSelected={option === condition}
-            onPress={() => onChange({ condition: option })}
-          />
+          <View key={option} style={styles.cell}>
+            <ChoiceTile
+              label={t(`tyreConditions.${option}`)}
+              icon={CONDITION_APPEARANCE[option].icon}
+              iconTone={CONDITION_APPEARANCE[option].tone}
+              isInline
+              isSelected={option === condition}
+              onPress={() => onChange({ condition: option })}
+            />
+          </View>
         ))}
-      </WrapRow>
+      </View>
       <TextField
         label={t("tyres.tread")}
         placeholder={t("common.optional")}
@@ -61,3 +63,9 @@ export function TyreEditor({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Two columns in every language, so that the tiles fit on screen with the diagram.
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  cell: { flexGrow: 1, width: "48%" },
+});
