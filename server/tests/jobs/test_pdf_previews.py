@@ -4,7 +4,7 @@ import pytest
 from PIL import Image
 
 from tests.support.api import upload_file
-from tests.support.files import build_pdf, encode_image
+from tests.support.files import build_pdf, encode_image, read_fixture
 from tyresetu.jobs import pdf_previews
 from tyresetu.jobs.pdf_previews import render_pdf_previews
 from tyresetu.jobs.pdf_rendering import render_first_page
@@ -43,8 +43,25 @@ async def test_reviewer_gets_a_preview_and_thumbnail(submit_invoice, list_varian
     assert await list_variants(url) == ["original", "preview", "thumbnail"]
 
 
-async def test_unreadable_pdf_is_skipped(submit_invoice, list_variants, run_job):
-    unreadable_url = await submit_invoice(b"%PDF-1.7 truncated")
+@pytest.mark.parametrize("file_name", ["signed.pdf", "encrypted_with_owner_password.pdf"])
+async def test_protected_pdf_that_opens_without_a_password_shows_its_text(
+    submit_invoice, create_client, team, run_job, file_name
+):
+    url = await submit_invoice(read_fixture(file_name))
+
+    await run_job(render_pdf_previews)
+
+    response = await create_client(team.leader).get(url, params={"variant": "preview"})
+    assert Image.open(BytesIO(response.content)).convert("L").getextrema() == (0, 255)
+
+
+@pytest.mark.parametrize(
+    "content",
+    [b"%PDF-1.7 truncated", read_fixture("encrypted_with_user_password.pdf")],
+    ids=["truncated", "encrypted"],
+)
+async def test_unreadable_pdf_is_skipped(submit_invoice, list_variants, run_job, content):
+    unreadable_url = await submit_invoice(content)
     later_url = await submit_invoice(build_pdf())
 
     await run_job(render_pdf_previews)

@@ -1,6 +1,6 @@
 """Reads a PDF from standard input and writes its first page to standard output as a JPEG.
 
-Exits with a non-zero status if the PDF is encrypted or corrupt.
+Exits with a non-zero status if the PDF needs a password or is corrupt.
 """
 
 import sys

@@ -21,6 +21,8 @@ from tyresetu.models import Media, MediaKind, MediaVariant, PreviewStatus, User,
 UNAPPROVED_DAILY_FILE_LIMIT = 30
 # PDF readers accept the header anywhere in the first 1024 bytes.
 PDF_HEADER_SEARCH_BYTES = 1024
+# The metadata of a JPEG, PNG or WebP may quote that header.
+IMAGE_SIGNATURES = (b"\xff\xd8\xff", b"\x89PNG", b"RIFF")
 
 # Dedicated threads bound the memory of decoded images: the allocator retains it per thread.
 image_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image")
@@ -61,7 +63,7 @@ async def check_upload_quota(context: ServiceContext, uploader: User | Registran
 
 
 def process_upload(content: bytes) -> ProcessedUpload:
-    if b"%PDF-" in content[:PDF_HEADER_SEARCH_BYTES]:
+    if b"%PDF-" in content[:PDF_HEADER_SEARCH_BYTES] and not content.startswith(IMAGE_SIGNATURES):
         kind, files = MediaKind.PDF, {MediaVariant.ORIGINAL: content}
     else:
         photo = decode_photo(content)
