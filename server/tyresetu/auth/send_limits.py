@@ -8,7 +8,8 @@ from sqlalchemy import func, select
 
 from tyresetu.context import ServiceContext
 from tyresetu.core.errors import ErrorCode, build_retry_error
-from tyresetu.models import OtpSend, User
+from tyresetu.models import OtpSend
+from tyresetu.users.rules import find_user_by_phone
 
 LIMIT_WINDOW = timedelta(hours=1)
 
@@ -37,7 +38,7 @@ async def record_otp_send(context: ServiceContext, phone: str, client_host: str)
         retry_at = first_sent_at + LIMIT_WINDOW
         raise build_retry_error(ErrorCode.RATE_LIMITED, retry_at=retry_at, now=now)
 
-    is_registered = await session.scalar(select(User.id).where(User.phone == phone)) is not None
+    is_registered = await find_user_by_phone(session, phone) is not None
     result = await session.execute(
         recent_sends.where(~OtpSend.is_registered, ~OtpSend.is_suppressed)
     )

@@ -1,4 +1,4 @@
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 
 from tyresetu.auth.otp import consume_otp
 from tyresetu.auth.schemas import SessionStatus, SignInResult
@@ -11,6 +11,7 @@ from tyresetu.authorization.tokens import (
 from tyresetu.context import ServiceContext
 from tyresetu.live_updates.publisher import publish_account_event
 from tyresetu.models import Device, User
+from tyresetu.users.rules import find_user_by_phone
 
 
 def build_sign_in_result(context: ServiceContext, user: User) -> SignInResult:
@@ -24,7 +25,7 @@ def build_sign_in_result(context: ServiceContext, user: User) -> SignInResult:
 
 async def sign_in(context: ServiceContext, phone: str, code: str) -> SignInResult:
     await consume_otp(context, phone, code)
-    user = await context.session.scalar(select(User).where(User.phone == phone))
+    user = await find_user_by_phone(context.session, phone)
     if user is not None:
         return build_sign_in_result(context, user)
     return SignInResult(

@@ -1,9 +1,9 @@
 """Session tokens. A token identifies the caller; role and status come from the database."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
 import jwt
 
@@ -22,6 +22,8 @@ class Registrant:
     """The holder of a registration token: a verified phone number that had no account."""
 
     phone: str
+    # The id of the user that the registration creates.
+    user_id: UUID = field(default_factory=uuid4)
 
 
 def encode_token(settings: Settings, claims: dict[str, Any], expires_at: datetime) -> str:
@@ -35,7 +37,8 @@ def issue_user_token(settings: Settings, user: User, now: datetime) -> str:
 
 
 def issue_registration_token(settings: Settings, phone: str, now: datetime) -> str:
-    claims = {"kind": "registration", "sub": phone}
+    """The token names the future user, so that revoking their tokens revokes it too."""
+    claims = {"kind": "registration", "sub": str(uuid4()), "version": 0, "phone": phone}
     return encode_token(settings, claims, now + REGISTRATION_TOKEN_LIFETIME)
 
 
@@ -51,7 +54,7 @@ def decode_token(context: ServiceContext, token: str) -> dict[str, Any]:
             token,
             key,
             [ALGORITHM],
-            options={"verify_exp": False, "require": ["exp", "kind", "sub"]},
+            options={"verify_exp": False, "require": ["exp", "kind", "sub", "version"]},
         )
     except (jwt.InvalidTokenError, UnicodeEncodeError):
         raise ApiError(ErrorCode.INVALID_TOKEN) from None
@@ -69,14 +72,17 @@ async def authenticate_caller(
     context: ServiceContext, token: str, *, allow_inactive: bool = False
 ) -> User | Registrant:
     claims = decode_token(context, token)
+    user_id = UUID(claims["sub"])
+    user = await context.session.get(User, user_id)
+    if user is not None:
+        if user.deleted_at is None and not allow_inactive:
+            check_not_inactive(context.settings, user)
+        if user.deleted_at is not None or claims["version"] != user.token_version:
+            raise ApiError(ErrorCode.INVALID_TOKEN)
+
     if claims["kind"] == "registration":
-        return Registrant(claims["sub"])
-    user = await context.session.get(User, UUID(claims["sub"]))
-    if user is None or user.deleted_at is not None:
-        raise ApiError(ErrorCode.INVALID_TOKEN)
-    if not allow_inactive:
-        check_not_inactive(context.settings, user)
-    if claims["version"] != user.token_version:
+        return Registrant(claims["phone"], user_id)
+    if user is None:
         raise ApiError(ErrorCode.INVALID_TOKEN)
     return user
 

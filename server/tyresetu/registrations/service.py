@@ -34,12 +34,16 @@ SELECT_REGISTRATIONS = select(Shop, User).join_from(Shop, User)
 async def submit_registration(
     context: ServiceContext, registrant: Registrant, body: RegistrationInput
 ) -> User:
-    """Create a pending expert, or return the one that an earlier attempt created."""
+    """Create a pending expert, or return the one that the same token created earlier."""
     session = context.session
     await lock_administration(session)
-    expert = await find_user_by_phone(session, registrant.phone)
+    expert = await session.get(User, registrant.user_id, populate_existing=True)
+    phone_owner = await find_user_by_phone(session, registrant.phone)
+    if phone_owner is not expert:
+        raise ApiError(ErrorCode.ALREADY_REGISTERED)
     if expert is None:
         expert = User(
+            id=registrant.user_id,
             phone=registrant.phone,
             name=body.owner_name,
             role=Role.EXPERT,
@@ -48,7 +52,7 @@ async def submit_registration(
         )
         session.add(expert)
         await session.flush()
-    elif not await is_repeatable_registration(context, expert):
+    elif expert.role != Role.EXPERT:
         raise ApiError(ErrorCode.ALREADY_REGISTERED)
     await session.execute(
         update(Media)
@@ -58,13 +62,6 @@ async def submit_registration(
     if expert.status == UserStatus.PENDING:
         await save_shop(context, expert, body)
     return expert
-
-
-async def is_repeatable_registration(context: ServiceContext, user: User) -> bool:
-    """A registration token never signs in to an account that an admin created or promoted, or
-    whose tokens have been revoked."""
-    has_shop = await find_shop(context.session, user) is not None
-    return has_shop and user.role == Role.EXPERT and user.token_version == 0
 
 
 async def resubmit_registration(
