@@ -4,6 +4,7 @@ import pytest
 from httpx2 import AsyncClient
 
 from tests.support.api import assert_error, read_json
+from tests.support.live_updates import LiveConnector
 from tests.support.server import serve_on_loopback
 from tests.support.sign_in import PHONE, SignInDriver
 from tyresetu.adapters.sms_sender import SmsDeliveryError
@@ -57,6 +58,14 @@ async def test_log_has_no_passcode_token_phone_or_search_text(app, adapters, tea
     sensitive_values = [code, token, team.expert.phone.removeprefix("+91"), "Deshmukh"]
     assert "GET /leads 200" in read_log()
     assert [value for value in sensitive_values if value in read_log()] == []
+
+
+async def test_websocket_log_has_no_client_address_or_query_string(app, team, read_log):
+    async with serve_on_loopback(app) as port, LiveConnector(app, port) as connector:
+        connector.url += "?search=Deshmukh"
+        await connector.subscribe_user(team.expert)
+
+    assert [value for value in ["127.0.0.1", "Deshmukh"] if value in read_log()] == []
 
 
 @pytest.mark.parametrize("error_class", [SmsDeliveryError, RuntimeError])

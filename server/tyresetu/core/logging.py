@@ -32,6 +32,11 @@ class RedactingFormatter(logging.Formatter):
         return "Caused by ".join(sections).rstrip()
 
 
+def exclude_websocket_access_records(record: logging.LogRecord) -> bool:
+    """Uvicorn logs each handshake's client address and query string outside its access log."""
+    return '"WebSocket %s"' not in str(record.msg)
+
+
 def configure_logging(level: str) -> None:
     handler = logging.StreamHandler()
     handler.setFormatter(RedactingFormatter(LOG_FORMAT))
@@ -41,3 +46,4 @@ def configure_logging(level: str) -> None:
     uvicorn_logger.propagate = True
     # Uvicorn's access log prints query strings, which hold search text.
     logging.getLogger("uvicorn.access").disabled = True
+    logging.getLogger("uvicorn.error").addFilter(exclude_websocket_access_records)
