@@ -1,12 +1,12 @@
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import delete, exists, func, select, update
 
-from tyresetu.authorization.scopes import build_lead_scope
+from tyresetu.authorization.scopes import build_lead_scope, build_sale_scope
 from tyresetu.context import ServiceContext
 from tyresetu.core.pagination import PageQuery, fetch_page
 from tyresetu.core.schemas import Page
-from tyresetu.models import Lead, Notification, Reminder, User
+from tyresetu.models import Lead, Notification, Reminder, Sale, User
 from tyresetu.notifications.schemas import (
     NotificationItem,
     NotificationPage,
@@ -67,6 +67,20 @@ async def mark_notifications_read(
             acknowledged_at=func.coalesce(Notification.acknowledged_at, context.now),
             next_attempt_at=None,
         )
+    )
+
+
+async def delete_out_of_scope_notifications(context: ServiceContext, user: User) -> None:
+    """Delete the notifications about a lead or sale that `user` can no longer see."""
+    is_sale_visible = exists().where(Sale.id == Notification.sale_id, build_sale_scope(user))
+    is_lead_visible = exists().where(
+        Lead.id == Notification.lead_id, Notification.sale_id.is_(None), build_lead_scope(user)
+    )
+    await context.session.execute(
+        delete(Notification)
+        .where(Notification.user_id == user.id, Notification.lead_id.is_not(None))
+        .where(~is_sale_visible, ~is_lead_visible)
+        .execution_options(synchronize_session=False)
     )
 
 

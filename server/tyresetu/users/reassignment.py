@@ -13,6 +13,7 @@ from tyresetu.leads.transitions import TRANSITIONS
 from tyresetu.live_updates.publisher import publish_event
 from tyresetu.live_updates.schemas import LiveEventType
 from tyresetu.models import Lead, LeadEvent, LeadEventType, Reminder, Role, Sale, SaleStatus, User
+from tyresetu.notifications.service import delete_out_of_scope_notifications
 from tyresetu.territories.service import clear_default_dealer
 from tyresetu.users.rules import get_active_user, is_last_admin
 
@@ -67,6 +68,9 @@ async def move_experts(
         )
         .values(user_id=team_leader_id)
     )
+    previous_leaders = select(User).where(User.id.in_(previous_leader_ids))
+    for leader in await context.session.scalars(previous_leaders):
+        await delete_out_of_scope_notifications(context, leader)
     publish_event(
         context.session,
         LiveEventType.RESYNC,

@@ -11,6 +11,7 @@ from tyresetu.leads.versions import touch_leads_of_user
 from tyresetu.live_updates.publisher import publish_account_event, publish_event
 from tyresetu.live_updates.schemas import LiveEventType
 from tyresetu.models import AuditEventType, Lead, Role, Sale, SaleStatus, User, UserStatus
+from tyresetu.notifications.service import delete_out_of_scope_notifications
 from tyresetu.users.queries import find_shop
 from tyresetu.users.reassignment import lock_leads, move_experts, release_role, transfer_team
 from tyresetu.users.rules import (
@@ -50,7 +51,8 @@ async def update_user(
 
     if body.successor_id and user.role == Role.TEAM_LEADER:
         await transfer_team(context, actor, user, body.successor_id)
-    if updated.role != user.role or updated.status == UserStatus.INACTIVE:
+    ends_role = updated.role != user.role or updated.status == UserStatus.INACTIVE
+    if ends_role:
         await release_role(context, actor, user)
     if updated.team_leader_id and updated.team_leader_id != user.team_leader_id:
         await move_experts(context, actor, [user], updated.team_leader_id)
@@ -59,6 +61,8 @@ async def update_user(
     if updated.phone != user.phone:
         await sign_out(context, user)
     apply_changes(context, actor, user, **updated.model_dump(exclude={"team_leader_id"}))
+    if ends_role:
+        await delete_out_of_scope_notifications(context, user)
     await propagate_user_change(context, user)
 
 
