@@ -5,8 +5,11 @@ import asyncio
 import pytest
 from sqlalchemy import select
 
-from tests.support.api import build_lead_body, upload_file
+from tests.support.api import assert_error, build_lead_body, post_lead, upload_file
+from tests.support.concurrency import race_with_transaction
 from tyresetu.models import Lead, LeadEvent
+from tyresetu.users.schemas import UserChanges
+from tyresetu.users.service import update_user
 
 
 @pytest.fixture
@@ -36,6 +39,18 @@ async def test_no_new_lead_stays_with_the_previous_leader(
     await create_leads_during_update(team.expert, teamLeaderId=str(new_leader.id))
 
     assert await fetch_all(select(Lead.team_leader_id)) == [new_leader.id] * 10
+
+
+async def test_expert_being_promoted_cannot_create_a_lead(app, expert_client, admin, team):
+    changes = UserChanges(role="team_leader", territory_id=None)
+
+    response = await race_with_transaction(
+        app,
+        lambda context: update_user(context, admin, team.expert.id, changes),
+        post_lead(expert_client),
+    )
+
+    assert_error(response, 403, "forbidden")
 
 
 async def test_lead_closed_by_three_users_at_once_closes_once(create_client, team, lead, fetch_all):

@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import Field, field_validator, model_validator
 
 from tyresetu.core.errors import ApiError, ErrorCode
 from tyresetu.core.inputs import (
@@ -15,6 +15,7 @@ from tyresetu.core.inputs import (
     Phone,
     RegNumber,
     SearchQuery,
+    reject_null,
 )
 from tyresetu.core.pagination import PageQuery
 from tyresetu.core.schemas import Schema, SortOrder
@@ -78,12 +79,15 @@ class LeadChanges(Schema):
     category: LeadCategory | None = None
     notes: OptionalNote = None
 
-    @model_validator(mode="after")
-    def check_required_fields(self) -> Self:
-        for name, field in LeadInput.model_fields.items():
-            if field.is_required() and name in self.model_fields_set and not getattr(self, name):
-                raise ApiError(ErrorCode.REQUIRED, field=field.alias or name)
-        return self
+    _reject_null = field_validator(
+        "customer_name",
+        "customer_phone",
+        "vehicle_type",
+        "reg_number",
+        "tyre_conditions",
+        "vehicle_photo_url",
+        "category",
+    )(reject_null)
 
 
 class AllotmentInput(Schema):

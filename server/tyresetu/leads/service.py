@@ -5,6 +5,7 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.orm import aliased
 
 from tyresetu.context import ServiceContext
+from tyresetu.core.errors import ApiError, ErrorCode
 from tyresetu.core.replay import compute_request_hash, find_replayed_record
 from tyresetu.leads.actions import LeadAction, check_lead_action
 from tyresetu.leads.allotment import LOCK_ACTIVE_DEALER, assign_dealer
@@ -14,13 +15,13 @@ from tyresetu.leads.tyre_layouts import check_tyre_positions
 from tyresetu.live_updates.publisher import publish_lead_event
 from tyresetu.media.attachments import attach_photo, detach_unused_media
 from tyresetu.media.urls import build_media_url
-from tyresetu.models import Lead, LeadEventType, LeadStatus, Territory, User
+from tyresetu.models import Lead, LeadEventType, LeadStatus, Role, Territory, User
 
 PHOTO_FIELD = "vehiclePhotoUrl"
 
 Expert = aliased(User, name="expert")
 
-# Reads the expert under a lock, because an admin may be moving them to another leader.
+# Reads the expert under a lock, because an admin may be changing their leader or role.
 LOCK_ASSIGNMENT = (
     select(
         Expert.team_leader_id,
@@ -28,8 +29,8 @@ LOCK_ASSIGNMENT = (
         LOCK_ACTIVE_DEALER.where(User.id == Territory.default_dealer_id).scalar_subquery(),
     )
     .join_from(Expert, Territory, Territory.id == Expert.territory_id)
-    .where(Expert.id == bindparam("expert_id"))
-    .with_for_update(read=True, key_share=True, of=Expert)
+    .where(Expert.id == bindparam("expert_id"), Expert.role == Role.EXPERT)
+    .with_for_update(read=True, of=Expert)
 )
 
 
@@ -39,9 +40,13 @@ async def create_lead(context: ServiceContext, expert: User, body: LeadInput) ->
     if await find_replayed_record(session, Lead, body.id, request_hash):
         return
     check_tyre_positions(body.vehicle_type, (tyre.position for tyre in body.tyre_conditions))
-    photo_id = await attach_photo(context, expert, body.vehicle_photo_url, field=PHOTO_FIELD)
     result = await session.execute(LOCK_ASSIGNMENT, {"expert_id": expert.id})
-    team_leader_id, territory_id, dealer_id = result.one()
+    assignment = result.one_or_none()
+    if assignment is None:
+        raise ApiError(ErrorCode.FORBIDDEN)
+    team_leader_id, territory_id, dealer_id = assignment
+    # The expert is locked before the photo, in the same order as in an account deletion.
+    photo_id = await attach_photo(context, expert, body.vehicle_photo_url, field=PHOTO_FIELD)
 
     lead = Lead(
         **body.model_dump(exclude={"vehicle_photo_url"}),
