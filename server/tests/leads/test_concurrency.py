@@ -6,8 +6,11 @@ import pytest
 from sqlalchemy import select
 
 from tests.support.api import assert_error, build_lead_body, post_lead, upload_file
-from tests.support.concurrency import race_with_transaction
+from tests.support.concurrency import IS_BLOCKING_ANOTHER_SESSION, race_with_transaction, wait_until
+from tyresetu.account.service import delete_account
 from tyresetu.models import Lead, LeadEvent
+from tyresetu.transactions import open_transaction
+from tyresetu.users.rules import lock_user
 from tyresetu.users.schemas import UserChanges
 from tyresetu.users.service import update_user
 
@@ -51,6 +54,18 @@ async def test_expert_being_promoted_cannot_create_a_lead(app, expert_client, ad
     )
 
     assert_error(response, 403, "forbidden")
+
+
+async def test_lead_creation_does_not_deadlock_with_account_deletion(
+    expert_client, settings, adapters, team
+):
+    async with open_transaction(settings, adapters) as context:
+        await lock_user(context.session, team.expert.id)
+        creation_task = asyncio.create_task(post_lead(expert_client))
+        await wait_until(lambda: context.session.scalar(IS_BLOCKING_ANOTHER_SESSION))
+        await delete_account(context, None, team.expert.id)
+
+    assert (await creation_task).status_code < 500
 
 
 async def test_lead_closed_by_three_users_at_once_closes_once(create_client, team, lead, fetch_all):
