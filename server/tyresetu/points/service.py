@@ -1,6 +1,7 @@
+from collections.abc import Iterable, Sequence
 from datetime import date
 
-from sqlalchemy import ColumnElement, Select, and_, func, select
+from sqlalchemy import ARRAY, ColumnElement, DateTime, Select, func, literal, select
 
 from tyresetu.authorization.scopes import (
     build_points_scope,
@@ -16,6 +17,7 @@ from tyresetu.points.rules import IS_PENDING, POINTS_IF_APPROVED
 from tyresetu.points.schemas import LedgerEntry, LedgerPage, MonthTotal
 
 MONTH_FORMAT = "%Y-%m"
+TIMESTAMP_ARRAY = ARRAY(DateTime(timezone=True))
 
 SELECT_TOTAL = select(func.coalesce(func.sum(PointsEntry.points), 0))
 SELECT_PENDING_TOTAL = (
@@ -35,26 +37,42 @@ SELECT_ENTRIES = (
 )
 
 
-def build_month_filter(day: date) -> ColumnElement[bool]:
-    start, end = get_month_bounds(day)
-    return and_(PointsEntry.created_at >= start, PointsEntry.created_at < end)
-
-
 def select_points_summary(user: User, today: date) -> Select[int, int, int]:
     total = SELECT_TOTAL.where(build_points_scope(user))
+    start, end = get_month_bounds(today)
+    month_total = total.where(PointsEntry.created_at >= start, PointsEntry.created_at < end)
     return select(
         total.label("balance"),
-        total.where(build_month_filter(today)).label("month_points"),
+        month_total.label("month_points"),
         SELECT_PENDING_TOTAL.where(build_sale_scope(user)).label("pending_points"),
     )
 
 
+def select_month_totals(user: User, days: Iterable[date]) -> ColumnElement[Sequence[int]]:
+    """Select an array with the total of the month of each of `days`, newest first."""
+    bounds = [get_month_bounds(day) for day in days]
+    months = (
+        func.unnest(
+            literal([start for start, _ in bounds], TIMESTAMP_ARRAY),
+            literal([end for _, end in bounds], TIMESTAMP_ARRAY),
+        )
+        .table_valued("start_time", "end_time")
+        .render_derived()
+    )
+    total = SELECT_TOTAL.where(
+        build_points_scope(user),
+        PointsEntry.created_at >= months.c.start_time,
+        PointsEntry.created_at < months.c.end_time,
+    )
+    totals = select(total.scalar_subquery()).select_from(months)
+    return func.array(totals.order_by(months.c.start_time.desc()).scalar_subquery())
+
+
 async def get_ledger_page(context: ServiceContext, user: User, query: PageQuery) -> LedgerPage:
     await configure_query_plans(context.session, user)
-    scope = build_points_scope(user)
     rows, next_cursor = await fetch_page(
         context.session,
-        SELECT_ENTRIES.where(scope),
+        SELECT_ENTRIES.where(build_points_scope(user)),
         query,
         sort_key=(PointsEntry.created_at, PointsEntry.id),
         descending=True,
@@ -63,13 +81,10 @@ async def get_ledger_page(context: ServiceContext, user: User, query: PageQuery)
     dates_by_month = {day.strftime(MONTH_FORMAT): day for day in entry_dates}
     result = await context.session.execute(
         select_points_summary(user, context.today).add_columns(
-            *(
-                SELECT_TOTAL.where(scope, build_month_filter(day)).scalar_subquery()
-                for day in dates_by_month.values()
-            )
+            select_month_totals(user, dates_by_month.values())
         )
     )
-    balance, month_points, pending_points, *month_totals = result.one()
+    balance, month_points, pending_points, month_totals = result.one()
     return LedgerPage(
         balance=balance,
         month_points=month_points,
