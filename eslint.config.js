@@ -56,6 +56,13 @@ module.exports = defineConfig([
           callees: { exclude: [".*"] },
         },
       ],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "JSXElement > JSXExpressionContainer > Literal[value=' ']",
+          message: "A string outside a Text component is an error on a phone.",
+        },
+      ],
       "no-restricted-imports": [
         "error",
         {

@@ -1,6 +1,6 @@
 import { createInstance } from "i18next";
 
-import english from "../../src/i18n/locales/en";
+import { LOCALE_LOADERS } from "../../src/i18n/localeLoaders";
 import { formatNumber } from "../../src/utils/formatValues";
 
 /** Returns the app's `t` function for `languageCode`. */
@@ -10,7 +10,7 @@ export function createTranslator(languageCode: string) {
     lng: languageCode,
     initAsync: false,
     interpolation: { escapeValue: false },
-    resources: { [languageCode]: { translation: english } },
+    resources: { [languageCode]: { translation: LOCALE_LOADERS[languageCode]() } },
   });
   i18n.services.formatter?.add("number", formatNumber);
   return i18n.t;

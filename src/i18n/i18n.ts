@@ -11,7 +11,7 @@ import { selectLanguageCode } from "../store/preferencesSlice";
 import { selectSessionPhase } from "../store/sessionSlice";
 import type { AppStore } from "../store/store";
 import { formatNumber } from "../utils/formatValues";
-import { loadLocale } from "./localeLoaders";
+import { LOCALE_LOADERS } from "./localeLoaders";
 
 void i18next.use(initReactI18next).init({
   lng: "en",
@@ -27,7 +27,7 @@ i18next.services.formatter?.add("number", formatNumber);
 /** Loads `languageCode` on first use and re-renders every translated component. */
 export function applyLanguage(languageCode: LanguageCode): void {
   if (!i18next.hasResourceBundle(languageCode, "translation")) {
-    i18next.addResourceBundle(languageCode, "translation", loadLocale(languageCode));
+    i18next.addResourceBundle(languageCode, "translation", LOCALE_LOADERS[languageCode]());
   }
   void i18next.changeLanguage(languageCode);
 }
