@@ -4,6 +4,7 @@ import { type NotificationSync, startNotificationSync } from "./notifications/no
 import type { Services } from "./services/services";
 import { stateRestored } from "./store/actions";
 import { foregroundChanged, networkChanged } from "./store/connectivitySlice";
+import { deleteSubmittedDrafts } from "./store/draftsSlice";
 import { deleteUnreferencedFiles } from "./store/fileThunks";
 import type { RootState } from "./store/rootReducer";
 import { selectAccount } from "./store/sessionSlice";
@@ -17,8 +18,7 @@ import { startOutboxProcessor, type OutboxProcessor } from "./sync/outboxProcess
 import { createSessionContext } from "./sync/sessionContext";
 
 /** The data layer. The UI and the background task share one instance, and so one processor. */
-export interface Runtime
-  extends Pick<StoreContext, "store" | "startListening">, OutboxProcessor, NotificationSync {
+export interface Runtime extends Pick<StoreContext, "store">, OutboxProcessor, NotificationSync {
   /** Resolves once the persisted state is restored or unreadable. Safe to call repeatedly. */
   start(): Promise<void>;
   /** Cancels every subscription and request. A stopped runtime cannot be restarted. */
@@ -65,7 +65,10 @@ export function createRuntime(services: Services): Runtime {
   });
   startListening({
     actionCreator: stateRestored,
-    effect: () => store.dispatch(deleteUnreferencedFiles()),
+    async effect() {
+      await store.dispatch(deleteSubmittedDrafts());
+      await store.dispatch(deleteUnreferencedFiles());
+    },
   });
 
   const unsubscribeFromNetwork = services.connectivity.subscribe((isOnline) =>
@@ -80,7 +83,6 @@ export function createRuntime(services: Services): Runtime {
 
   return {
     store,
-    startListening,
     start: () => store.dispatch(restoreState()),
     async drainOutbox() {
       await outboxProcessor?.drainOutbox();

@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import { accountDeleted } from "./actions";
 import { copyJson } from "./copyJson";
+import { listReferencedFileNames } from "./fileThunks";
 import type { RootState } from "./rootReducer";
 import type { AppThunk } from "./store";
 
@@ -46,6 +47,23 @@ export function writeDraft(draft: Draft): AppThunk<boolean> {
   return (dispatch, _getState, { persistence }) => {
     dispatch(draftsSlice.actions.draftChanged(copyJson(draft)));
     return persistence.flushSlices(["drafts"]);
+  };
+}
+
+/**
+ * A kill right after a save leaves the form's draft beside its outbox entry. Each file belongs to
+ * one form, so a draft that shares a file with an entry has been saved.
+ */
+export function deleteSubmittedDrafts(): AppThunk {
+  return async (dispatch, getState) => {
+    const { drafts, outbox } = getState();
+    const entryFileNames = new Set(listReferencedFileNames(outbox));
+    const submittedDrafts = drafts.items.filter(({ values }) =>
+      listReferencedFileNames(values).some((name) => entryFileNames.has(name)),
+    );
+    await Promise.all(
+      submittedDrafts.map((draft) => dispatch(writeDraft({ ...draft, values: undefined }))),
+    );
   };
 }
 

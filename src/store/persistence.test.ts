@@ -112,6 +112,19 @@ describe("writing", () => {
     expect(phone.createdIds).toEqual([leadId]);
   });
 
+  it("repeats a failed write at the next flush", async () => {
+    const { phone, storage } = await createPhoneWithEntry();
+    const draft = { ownerId: "expert-1", key: "lead", values: { customerName: "Anita" } };
+    storage.beforeWrite = throwStorageError;
+    await phone.store.dispatch(writeDraft(draft));
+
+    storage.beforeWrite = null;
+    await phone.signOut();
+    await phone.restartApp();
+
+    expect(phone.state.drafts.items).toEqual([draft]);
+  });
+
   it("stores the newest leads that fit when the cache exceeds 2 MB", async () => {
     const { phone, storage } = await createPhoneWithEntry();
     for (let index = 0; index < 500; index += 1) phone.api.addLead({ notes: "क".repeat(2000) });
@@ -182,4 +195,32 @@ it("deletes at start-up only the files that no entry or draft references", async
   await runTimers();
 
   expect(files.fileNames).toEqual(expectedNames);
+});
+
+describe("a kill between a save and the deletion of its draft", () => {
+  async function saveLeadFromDraft() {
+    const phone = await createSignedInPhone({ isOnline: false });
+    const values = { vehiclePhoto: createPhoto(phone.services.files) };
+    await phone.store.dispatch(writeDraft({ ownerId: "expert-1", key: "lead", values }));
+    return { phone, leadId: await phone.saveLead(values) };
+  }
+
+  it("does not restore the draft, from which the lead could be saved again", async () => {
+    const { phone } = await saveLeadFromDraft();
+
+    await phone.restartApp();
+
+    expect(phone.state.drafts.items).toEqual([]);
+  });
+
+  it("still sends the lead with its photo", async () => {
+    const { phone, leadId } = await saveLeadFromDraft();
+    await phone.restartApp();
+    await runTimers();
+
+    phone.setOnline(true);
+    await runTimers();
+
+    expect(phone.createdIds).toEqual([leadId]);
+  });
 });

@@ -21,7 +21,7 @@ export interface Persistence {
   readState(initialState: RootState): Promise<PersistedRootState>;
   /** Schedules a write of each slice that changed. Call it only with a restored state. */
   scheduleWrite(state: RootState): void;
-  /** Writes the scheduled changes of these slices now. Resolves to false if a write failed. */
+  /** Runs the scheduled and failed writes of these slices now. Resolves to false if one fails. */
   flushSlices(names?: PersistedSliceName[]): Promise<boolean>;
 }
 
@@ -68,6 +68,10 @@ function createSliceStorage(
     return cachedState?._persist?.version === version ? cachedState : undefined;
   }
 
+  function stageLastState(): void {
+    persistoid.update({ ...lastState, _persist: { version, rehydrated: true } });
+  }
+
   return {
     async readSlice(initialState) {
       const { _persist, ...storedState } = (await readStoredState()) ?? {};
@@ -77,9 +81,10 @@ function createSliceStorage(
     scheduleWrite(state) {
       if (state === lastState) return;
       lastState = state;
-      persistoid.update({ ...state, _persist: { version, rehydrated: true } });
+      stageLastState();
     },
     async flushWrite() {
+      if (!isLastWriteStored) stageLastState();
       await persistoid.flush();
       return isLastWriteStored;
     },

@@ -45,6 +45,16 @@ it("does not write a scheduled change after the draft is cleared", async () => {
   expect(await readValuesAfterRestart(phone)).toBeUndefined();
 });
 
+it("ignores a change that arrives between clearing the draft and closing the form", async () => {
+  const { phone, result, unmount } = await openForm();
+  await runAction(result.current.clearDraft);
+
+  await runAction(() => result.current.saveDraft({ name: "Anita" }));
+  unmount();
+
+  expect(await readValuesAfterRestart(phone)).toBeUndefined();
+});
+
 it("does not show a draft to another user", async () => {
   const { phone, result, unmount } = await openForm();
   result.current.saveDraft({ name: "Anita" });

@@ -13,6 +13,7 @@ interface Draft<Values> {
   initialValues: Values | undefined;
   /** Schedules a write of `values`, which must be JSON. It causes no render per call. */
   saveDraft: (values: Values) => void;
+  /** Deletes the draft. Later changes of this form, such as its last keystroke, are ignored. */
   clearDraft: () => void;
   /** Whether a draft is in storage. */
   isSaved: boolean;
@@ -30,6 +31,7 @@ export function useDraft<Values>(key: string | null): Draft<Values> {
   );
   const [isSaved, setIsSaved] = useState(initialValues !== undefined);
   const pendingWrite = useRef<{ values: Values; timer: ReturnType<typeof setTimeout> }>(null);
+  const isCleared = useRef(false);
 
   const writeValues = useCallback(
     async (values: Values | undefined) => {
@@ -48,13 +50,17 @@ export function useDraft<Values>(key: string | null): Draft<Values> {
 
   const saveDraft = useCallback(
     (values: Values) => {
+      if (isCleared.current) return;
       const timer = pendingWrite.current?.timer ?? setTimeout(flushDraft, WRITE_DELAY_MS);
       pendingWrite.current = { values, timer };
     },
     [flushDraft],
   );
 
-  const clearDraft = useCallback(() => void writeValues(undefined), [writeValues]);
+  const clearDraft = useCallback(() => {
+    isCleared.current = true;
+    void writeValues(undefined);
+  }, [writeValues]);
 
   // Writes at once when the form unmounts or the app moves to the background.
   useEffect(() => flushDraft, [flushDraft, isForeground]);
