@@ -28,6 +28,9 @@ import {
 import { HttpError, storeRecord, type FakeRequest, type Routes } from "./routing";
 import { createSaleRoutes } from "./saleRoutes";
 
+/** The size that every upload reports: a typical compressed photo. */
+const UPLOAD_BYTES = 300_000;
+
 type Failure =
   | (Pick<HttpError, "status" | "code"> & Partial<Pick<HttpError, "params">>)
   /** A response from a proxy. */
@@ -46,6 +49,7 @@ type FailureScript = (request: FakeRequest) => Failure | null;
 export class FakeApi {
   readonly database = new FakeDatabase();
   readonly sockets: FakeWebSocket[] = [];
+  socketHandshakeMs = 0;
   /** The overrides for `createFakeServices`. While `connectivity` is offline, requests fail. */
   readonly transport = {
     connectivity: new FakeConnectivity(),
@@ -104,6 +108,7 @@ export class FakeApi {
     const isBlocked = this.getFailure(this.parseRequest({ method: "GET", url: "/live" })) !== null;
     const socket = new FakeWebSocket(url, {
       isReachable: this.transport.connectivity.isOnline && !isBlocked,
+      handshakeMs: this.socketHandshakeMs,
       isValidToken: (token) => this.database.tokens.has(token),
     });
     this.sockets.push(socket);
@@ -176,9 +181,9 @@ export class FakeApi {
     const failure = this.getFailure(request);
     if (failure === "network_error") throw createNetworkError();
     config.onUploadProgress?.({
-      loaded: 1,
-      total: 2,
-      bytes: 1,
+      loaded: UPLOAD_BYTES / 2,
+      total: UPLOAD_BYTES,
+      bytes: UPLOAD_BYTES / 2,
       progress: 0.5,
       lengthComputable: true,
     });

@@ -5,6 +5,7 @@ const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 interface SocketServer {
   isReachable: boolean;
+  handshakeMs: number;
   isValidToken: (token: string) => boolean;
 }
 
@@ -20,10 +21,12 @@ export class FakeWebSocket {
     readonly url: string,
     private readonly server: SocketServer,
   ) {
-    void Promise.resolve().then(() => {
+    const finishHandshake = (): void => {
       if (server.isReachable) this.onopen?.({ type: "open" } as Event);
       else this.close(ABNORMAL_CLOSE_CODE);
-    });
+    };
+    if (server.handshakeMs > 0) setTimeout(finishHandshake, server.handshakeMs);
+    else void Promise.resolve().then(finishHandshake);
   }
 
   send(data: string): void {

@@ -41,3 +41,11 @@ export function toApiError(error: unknown): ApiError {
   if (status === 413) return { status, code: "file_too_large", params: {} };
   return createClientError("invalid_response");
 }
+
+/** A 401 also ends the session, which pauses the outbox until its user signs in again. */
+const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
+
+export function isRetryable({ status, code }: ApiError): boolean {
+  if (status === null) return code !== "file_missing";
+  return status >= 500 || RETRYABLE_CLIENT_STATUSES.includes(status);
+}

@@ -1,3 +1,4 @@
+import { ALL_TAGS } from "../api/cacheTags";
 import { generatedApi, type RenewedToken } from "../api/generated";
 import { languageSelected, languageSynced } from "../store/preferencesSlice";
 import { accountReceived, tokenRenewed } from "../store/sessionSlice";
@@ -31,9 +32,13 @@ export function startAccountSync(context: SessionContext): void {
     void Promise.allSettled([renewToken(context), sendLanguage(context)]);
   }
 
-  context.addListener(getAccount.matchFulfilled, ({ payload }) =>
-    store.dispatch(accountReceived(payload)),
-  );
+  context.addListener(getAccount.matchFulfilled, ({ payload: account }) => {
+    store.dispatch(accountReceived(account));
+    // A new role clears the cached data, including responses that arrived just before this one.
+    if (account.role !== context.account.role) {
+      store.dispatch(generatedApi.util.invalidateTags(ALL_TAGS));
+    }
+  });
   context.addListener(languageSelected.match, sendPendingRequests);
   context.addListener(isResumption, sendPendingRequests);
   context.addCleanup(store.dispatch(getAccount.initiate()).unsubscribe);

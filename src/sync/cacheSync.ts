@@ -2,7 +2,7 @@ import { isAnyOf } from "@reduxjs/toolkit";
 
 import { generatedApi, type LeadDetailList, type LeadVersionList } from "../api/generated";
 import { leadCacheFilled, leadsReceived, selectCachedLeadsById } from "../store/leadCacheSlice";
-import { leadsInvalidated } from "./liveUpdates";
+import { leadsInvalidated } from "./invalidation";
 import { isLeadMutationResult } from "./mutationResults";
 import type { SessionContext } from "./sessionContext";
 
@@ -12,11 +12,16 @@ const DETAIL_BATCH_SIZE = 50;
 const { endpoints } = generatedApi;
 
 /** Stores each batch as it arrives. An ID that the server omits is out of the user's scope. */
-async function fetchLeads({ store, client, signal }: SessionContext, ids: string[]): Promise<void> {
+async function fetchLeads(context: SessionContext, ids: string[]): Promise<void> {
+  const { store, client, services, signal } = context;
   for (let offset = 0; offset < ids.length; offset += DETAIL_BATCH_SIZE) {
     const params = { id: ids.slice(offset, offset + DETAIL_BATCH_SIZE) };
     const { data } = await client.get<LeadDetailList>("/leads/details", { params, signal });
     store.dispatch(leadsReceived({ leads: data.items, removedIds: params.id }));
+    // The image cache cannot evict the photo of one lead.
+    if (data.items.length < params.id.length) {
+      services.imageCache.clear().catch((error) => services.crashReporter.recordError(error));
+    }
   }
 }
 
@@ -34,7 +39,8 @@ async function fetchChangedLeads(context: SessionContext): Promise<void> {
   const changedIds = data.items
     .filter(({ id, updatedAt }) => cachedLeads.get(id)?.updatedAt !== updatedAt)
     .map(({ id }) => id);
-  await fetchLeads(context, changedIds);
+  // Only its details tell whether a removed lead has closed or left the user's scope.
+  await fetchLeads(context, [...removedIds.slice(0, DETAIL_BATCH_SIZE), ...changedIds]);
   store.dispatch(leadCacheFilled());
 }
 

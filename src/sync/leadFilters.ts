@@ -12,9 +12,7 @@ export function isLeadClosed(status: LeadStatus | null | undefined): boolean {
 }
 
 function normalizeSearchText(text: string): string {
-  return compactText(text)
-    .replace(/[().]|[\uFE00-\uFE0F]/g, "")
-    .toLowerCase();
+  return compactText(text).toLowerCase();
 }
 
 /** A normalised query has no space, so it never matches across two fields. */

@@ -34,6 +34,19 @@ it("gives only changed and new rows a new identity after a live event", async ()
   expect(newRows.map(({ id }) => id)).toEqual([newLead.id, changedLead.id]);
 });
 
+it("repeats its failed refetch at the next heartbeat", async () => {
+  const phone = await createSignedInPhone();
+  const { result } = await renderDataHook(phone, () => useLeadList({ isClosed: true }));
+  const lead = phone.api.addLead({ status: "won" });
+  phone.api.setError("GET /leads", "network_error");
+  await runAction(() => phone.api.publishEvent("lead_changed", [lead.id]));
+
+  phone.api.setError("GET /leads", null);
+  await runAction(() => phone.api.publishEvent("heartbeat"));
+
+  expect(result.current.data).toMatchObject([{ id: lead.id }]);
+});
+
 it.each([
   ["offline", (phone) => phone.setOnline(false)],
   ["while the server fails", (phone) => phone.api.setError("*", SERVER_ERROR)],
