@@ -5,6 +5,14 @@ import type { UploadResult } from "./generated";
 
 /** A slow upload may take any time; one that transfers nothing for this long is aborted. */
 const NO_PROGRESS_TIMEOUT_MS = 60_000;
+const SOCKET_BUFFER_BYTES = 500_000;
+/** 16 kbit/s, a weak 2G uplink. */
+const MIN_BYTES_PER_MS = 2;
+
+/** Progress counts the bytes written to the socket, whose buffer can hold a whole photo. */
+function getNoProgressTimeoutMs(writtenBytes: number): number {
+  return NO_PROGRESS_TIMEOUT_MS + Math.min(writtenBytes, SOCKET_BUFFER_BYTES) / MIN_BYTES_PER_MS;
+}
 
 interface UploadOptions {
   signal: AbortSignal;
@@ -33,9 +41,9 @@ export async function uploadFile(
       headers: { "Content-Type": "multipart/form-data" },
       signal: controller.signal,
       timeout: 0,
-      onUploadProgress({ progress = 0 }) {
+      onUploadProgress({ loaded, progress = 0 }) {
         clearTimeout(timer);
-        timer = setTimeout(abortUpload, NO_PROGRESS_TIMEOUT_MS);
+        timer = setTimeout(abortUpload, getNoProgressTimeoutMs(loaded));
         onProgress?.(progress);
       },
     });

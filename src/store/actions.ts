@@ -1,6 +1,7 @@
 /** Actions that concern several slices. */
 import { createAction } from "@reduxjs/toolkit";
 
+import type { LeadDetail } from "../api/generated";
 import type { ConfirmedRecord } from "../sync/outboxEntry";
 import type { RootState } from "./rootReducer";
 
@@ -10,5 +11,11 @@ export const stateRestored = createAction<Partial<RootState>>("stateRestored");
 /** The payload is the deleted user's ID. */
 export const accountDeleted = createAction<string>("accountDeleted");
 
-/** The server has stored the record of an outbox entry. */
-export const entryConfirmed = createAction<ConfirmedRecord>("entryConfirmed");
+/** The server has stored an outbox entry's record. `cachedLead` is the phone's copy of its lead. */
+export const entryConfirmed = createAction(
+  "entryConfirmed",
+  (payload: ConfirmedRecord, cachedLead: LeadDetail | undefined) => ({
+    payload,
+    meta: { cachedLead },
+  }),
+);

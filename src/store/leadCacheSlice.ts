@@ -7,7 +7,7 @@ import {
 } from "@reduxjs/toolkit";
 
 import type { LeadDetail } from "../api/generated";
-import { addFollowUp, addSale } from "../sync/leadChanges";
+import { applyConfirmedRecord } from "../sync/leadChanges";
 import { isLeadClosed } from "../sync/leadFilters";
 import { compareNewestFirst } from "../sync/listMerging";
 import { entryConfirmed } from "./actions";
@@ -50,11 +50,9 @@ export const leadCacheSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(entryConfirmed, (state, { payload: { kind, record } }) => {
-      if (kind === "lead") return updateLeads(state, [record]);
-      const lead = original(state.leads).find(({ id }) => id === record.leadId);
-      if (!lead) return;
-      updateLeads(state, [kind === "sale" ? addSale(lead, record) : addFollowUp(lead, record)]);
+    builder.addCase(entryConfirmed, (state, { payload, meta }) => {
+      const lead = applyConfirmedRecord(meta.cachedLead, payload);
+      if (lead) updateLeads(state, [lead]);
     });
   },
   selectors: {

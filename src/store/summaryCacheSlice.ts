@@ -1,6 +1,8 @@
 import { createSlice } from "@reduxjs/toolkit";
 
 import { generatedApi, type Dashboard, type LedgerPage } from "../api/generated";
+import { applyLocalChanges } from "../sync/dashboardCounts";
+import { applyConfirmedRecord } from "../sync/leadChanges";
 import { entryConfirmed } from "./actions";
 import type { RootState } from "./rootReducer";
 
@@ -24,13 +26,13 @@ export const summaryCacheSlice = createSlice({
   extraReducers: (builder) => {
     builder
       // Keeps a record counted between its removal from the outbox and the next dashboard.
-      .addCase(entryConfirmed, ({ dashboard }, { payload }) => {
-        if (!dashboard) return;
-        if (payload.kind === "sale") dashboard.sales.pending += 1;
-        if (payload.kind === "lead") {
-          dashboard.leads.open += 1;
-          dashboard.leads[payload.record.category] += 1;
-        }
+      .addCase(entryConfirmed, (state, { payload, meta: { cachedLead } }) => {
+        const changedLead = applyConfirmedRecord(cachedLead, payload);
+        state.dashboard &&= applyLocalChanges(state.dashboard, {
+          countedLeads: cachedLead ? [cachedLead] : [],
+          changedLeads: changedLead ? [changedLead] : [],
+          saleIds: payload.kind === "sale" ? [payload.record.id] : [],
+        });
       })
       .addMatcher(generatedApi.endpoints.getDashboard.matchFulfilled, (state, action) => {
         state.dashboard = action.payload;
@@ -54,5 +56,6 @@ const selectDashboardQuery = generatedApi.endpoints.getDashboard.select();
 
 /** The dashboard is refetched at every start and resumption, so its error reveals an outage. */
 export function selectIsServerUnreachable(state: RootState): boolean {
-  return selectDashboardQuery(state).isError;
+  // Unlike `isError`, `error` stays set while the next request is pending.
+  return selectDashboardQuery(state).error !== undefined;
 }

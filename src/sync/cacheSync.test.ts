@@ -1,3 +1,5 @@
+import { setImmediate as waitForMicrotasks } from "node:timers/promises";
+
 import { runTimers, TestPhone } from "../testing/TestPhone";
 
 async function createPhoneWithLeads(leadCount) {
@@ -35,7 +37,7 @@ it("fetches only the leads whose version changed", async () => {
   expect(getRequestedIds(phone).slice(1)).toEqual([[leads[1].id]]);
 });
 
-it("removes a lead that closed while the phone was offline", async () => {
+it("removes a lead that closed while the phone was offline, and keeps the photos", async () => {
   const { phone, leads } = await createPhoneWithLeads(2);
   phone.setOnline(false);
   phone.api.addLead({ ...leads[0], status: "won" });
@@ -44,6 +46,7 @@ it("removes a lead that closed while the phone was offline", async () => {
   await runTimers();
 
   expect(phone.state.leadCache.leads).toEqual([leads[1]]);
+  expect(phone.services.imageCache.clearCount).toBe(0);
 });
 
 it("removes a reallotted lead and the cached photos", async () => {
@@ -54,6 +57,17 @@ it("removes a reallotted lead and the cached photos", async () => {
   await runTimers();
 
   expect(phone.state.leadCache.leads).toEqual([]);
+  expect(phone.services.imageCache.clearCount).toBe(1);
+});
+
+it("clears the cached photos after a reallotment that happened offline", async () => {
+  const { phone } = await createPhoneWithLeads(1);
+  phone.setOnline(false);
+  phone.api.database.leads.clear();
+
+  phone.setOnline(true);
+  await runTimers();
+
   expect(phone.services.imageCache.clearCount).toBe(1);
 });
 
@@ -82,6 +96,34 @@ it("keeps a confirmed follow-up when its lead cannot be refetched", async () => 
   await phone.restartApp();
 
   expect(phone.state.leadCache.leads[0].followUps).toMatchObject([{ id: followUpId }]);
+});
+
+it("stores a confirmed lead while timers are stopped, as in Android's background", async () => {
+  const { phone } = await createPhoneWithLeads(0);
+  const leadId = await phone.saveLead();
+  await waitForMicrotasks();
+  phone.setOnline(false);
+
+  await phone.restartApp();
+
+  expect(phone.entries).toEqual([]);
+  expect(phone.state.leadCache.leads).toMatchObject([{ id: leadId }]);
+});
+
+it("fetches the dashboard again after a role change has cleared it", async () => {
+  const { phone } = await createPhoneWithLeads(0);
+  const account = { ...phone.state.session.account, role: "dealer" };
+  phone.api.setResponse(
+    "GET /me",
+    () => new Promise((resolve) => setTimeout(resolve, 500, account)),
+  );
+  phone.api.setError("GET /live", "network_error");
+
+  phone.api.publishEvent("account_changed");
+  await runTimers();
+
+  expect(phone.state.session.account.role).toBe("dealer");
+  expect(phone.state.summaryCache.dashboard).not.toBeNull();
 });
 
 it("clears the cached leads when the user's role changes", async () => {

@@ -21,9 +21,12 @@ export interface EntryStatus {
 export function selectEntryStatus(state: RootState, entry: OutboxEntry): EntryStatus {
   const { attempt, retryErrors } = state.outboxStatus;
   if (entry.error) return { phase: "failed", error: entry.error };
+  // Kept during the next attempt, so that the entry's buttons and their sheet stay on screen.
+  const error = retryErrors[entry.id];
   if (attempt?.id === entry.id) {
     const { uploadPercent } = attempt;
-    return uploadPercent === null ? { phase: "sending" } : { phase: "uploading", uploadPercent };
+    if (uploadPercent === null) return { phase: "sending", error };
+    return { phase: "uploading", uploadPercent, error };
   }
 
   const [firstEntry = entry] = selectLeadEntries(state, entry.lead.id);
@@ -31,7 +34,6 @@ export function selectEntryStatus(state: RootState, entry: OutboxEntry): EntrySt
     return { phase: firstEntry.kind === "lead" ? "afterLead" : "afterEntry" };
   }
   if (!selectIsOnline(state)) return { phase: "offline" };
-  const error = retryErrors[entry.id];
   return error ? { phase: "retrying", error } : { phase: "queued" };
 }
 

@@ -1,8 +1,7 @@
 /** Selectors that combine the outbox with cached server data. */
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 
-import type { Dashboard, LeadDetail } from "../api/generated";
-import type { LeadFilters } from "../api/pagedApi";
+import type { LeadDetail } from "../api/generated";
 import { selectCachedLeads, selectCachedLeadsById } from "../store/leadCacheSlice";
 import { selectEntriesByLead, selectOutboxEntries } from "../store/outboxSlice";
 import { selectConfirmedRecords } from "../store/outboxStatusSlice";
@@ -10,6 +9,7 @@ import type { RootState } from "../store/rootReducer";
 import { selectAccount } from "../store/sessionSlice";
 import { selectCachedDashboard, selectCacheRefreshedAt } from "../store/summaryCacheSlice";
 import { getIndiaDate } from "../utils/dates";
+import { applyLocalChanges } from "./dashboardCounts";
 import { createLeadPredicate } from "./leadFilters";
 import { buildLeadRecord } from "./leadRecords";
 import { toSyncedItem } from "./records";
@@ -69,34 +69,12 @@ const selectCurrentDashboard = createSelector(
 /** The server's counts plus the effect of the outbox, so that a tile equals the list it opens. */
 export const selectDashboard = createSelector(
   [selectCurrentDashboard, selectModifiedLeads, selectCachedLeadsById, selectUnsyncedSales],
-  (dashboard, modifiedLeads, cachedLeads, unsyncedSales): Dashboard | undefined => {
+  (dashboard, modifiedLeads, cachedLeads, unsyncedSales) => {
     if (!dashboard) return undefined;
-    const { leads, followUps, sales } = dashboard;
-    const countedLeads = modifiedLeads.flatMap(({ id }) => cachedLeads.get(id) ?? []);
-    // After a lost response, the server already counts a sale that is still in the outbox.
-    const uncountedSales = unsyncedSales.filter(
-      (sale) => !cachedLeads.get(sale.leadId)?.sales.some(({ id }) => id === sale.id),
-    );
-
-    function getCountChange(filters: LeadFilters): number {
-      const isMatch = createLeadPredicate(filters);
-      return modifiedLeads.filter(isMatch).length - countedLeads.filter(isMatch).length;
-    }
-
-    return {
-      ...dashboard,
-      leads: {
-        ...leads,
-        open: leads.open + getCountChange({ isClosed: false }),
-        hot: leads.hot + getCountChange({ category: "hot" }),
-        warm: leads.warm + getCountChange({ category: "warm" }),
-        cold: leads.cold + getCountChange({ category: "cold" }),
-      },
-      followUps: {
-        due: Math.max(0, followUps.due + getCountChange({ followUp: "due" })),
-        overdue: Math.max(0, followUps.overdue + getCountChange({ followUp: "overdue" })),
-      },
-      sales: { ...sales, pending: sales.pending + uncountedSales.length },
-    };
+    return applyLocalChanges(dashboard, {
+      countedLeads: modifiedLeads.flatMap(({ id }) => cachedLeads.get(id) ?? []),
+      changedLeads: modifiedLeads,
+      saleIds: unsyncedSales.map(({ id }) => id),
+    });
   },
 );

@@ -120,6 +120,15 @@ describe("a failing entry", () => {
     expect(phone.services.files.fileNames.size).toBe(0);
   });
 
+  it("stops holding back the outbox when it is discarded during a stalled upload", async () => {
+    const { phone, secondLeadId } = await queueBehindFailingPhoto("no_response");
+
+    await phone.store.dispatch(discardEntry(phone.entries[0]));
+    await runTimers();
+
+    expect(phone.createdIds).toEqual([secondLeadId]);
+  });
+
   it("keeps a sale's data, files and reason when its lead was reallotted", async () => {
     const phone = await createSignedInPhone({ isOnline: false });
     await phone.saveSale(phone.api.addLead().id, { quantity: 2, photosPerTyre: 1 });

@@ -27,6 +27,7 @@ export function startOutboxProcessor(context: SessionContext): OutboxProcessor {
   const failureCounts = new Map<string, number>();
   let consecutiveFailureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let lastAttempt: { id: string; controller: AbortController } | undefined;
   let currentRun = Promise.resolve();
   let isRunning = false;
 
@@ -46,8 +47,10 @@ export function startOutboxProcessor(context: SessionContext): OutboxProcessor {
 
   /** Resolves to false if the attempt must be repeated. */
   async function attemptEntry(entry: OutboxEntry): Promise<boolean> {
+    const controller = new AbortController();
+    lastAttempt = { id: entry.id, controller };
     store.dispatch(attemptStarted(entry.id));
-    const retryError = await sendEntry(context, entry);
+    const retryError = await sendEntry({ ...context, signal: controller.signal }, entry);
     if (!signal.aborted) store.dispatch(attemptFinished({ id: entry.id, retryError }));
     if (retryError) failureCounts.set(entry.id, getFailureCount(entry) + 1);
     consecutiveFailureCount = retryError ? consecutiveFailureCount + 1 : 0;
@@ -87,10 +90,16 @@ export function startOutboxProcessor(context: SessionContext): OutboxProcessor {
     return drainOutbox();
   }
 
+  context.addListener(entriesRemoved.match, ({ payload: ids }) => {
+    if (lastAttempt && ids.includes(lastAttempt.id)) lastAttempt.controller.abort();
+  });
   context.addListener(isAnyOf(writeFinished, entriesRemoved), drainIfOnline);
   context.addListener(isResumption, drainWithoutBackoff);
   context.addListener(syncRequested.match, drainWithoutBackoff);
-  context.addCleanup(() => clearTimeout(retryTimer));
+  context.addCleanup(() => {
+    clearTimeout(retryTimer);
+    lastAttempt?.controller.abort();
+  });
   drainIfOnline();
 
   return { drainOutbox };

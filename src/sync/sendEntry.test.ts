@@ -1,4 +1,5 @@
 import { createSignedInPhone, MAX_BACKOFF_MS, runTimers, SERVER_ERROR } from "../testing/TestPhone";
+import { MINUTE_MS } from "../utils/dates";
 import { selectEntryStatus } from "./entryStatus";
 
 function getUploadedNames(phone) {
@@ -94,7 +95,20 @@ it("aborts and repeats an upload that makes no progress", async () => {
   await runTimers();
 
   phone.api.setError("POST /media", null);
-  await runTimers(60_000);
+  await runTimers(5 * MINUTE_MS);
+
+  expect(phone.createdIds).toEqual([leadId]);
+});
+
+it("waits for an upload whose reported bytes take 100 s to leave the socket's buffer", async () => {
+  const phone = await createSignedInPhone();
+  phone.api.setResponse(
+    "POST /media",
+    () => new Promise((resolve) => setTimeout(resolve, 100_000, { url: "/media/vehicle.jpg" })),
+  );
+
+  const leadId = await phone.saveLead();
+  await runTimers(2 * MINUTE_MS);
 
   expect(phone.createdIds).toEqual([leadId]);
 });

@@ -1,6 +1,7 @@
-import { createClientError, toApiError, type ApiError } from "../api/apiError";
+import { createClientError, isRetryable, toApiError, type ApiError } from "../api/apiError";
 import { uploadFile } from "../api/uploadFile";
 import { entryConfirmed } from "../store/actions";
+import { selectCachedLeadsById } from "../store/leadCacheSlice";
 import {
   attachmentUploaded,
   entryErrorChanged,
@@ -11,14 +12,6 @@ import { uploadProgressed } from "../store/outboxStatusSlice";
 import { releaseEntryFiles } from "../store/outboxThunks";
 import { buildRecordRequest, listAttachments, type OutboxEntry } from "./outboxEntry";
 import type { SessionContext } from "./sessionContext";
-
-/** A 401 also ends the session, which pauses the outbox until its user signs in again. */
-const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
-
-function isRetryable({ status, code }: ApiError): boolean {
-  if (status === null) return code !== "file_missing";
-  return status >= 500 || RETRYABLE_CLIENT_STATUSES.includes(status);
-}
 
 /** Whether the server has deleted an upload whose file is still on the phone. */
 function isExpiredUpload(entry: OutboxEntry, { code, params }: ApiError): boolean {
@@ -56,14 +49,20 @@ async function uploadAttachments(context: SessionContext, entry: OutboxEntry): P
   }
 }
 
-async function postRecord({ store, client, signal }: SessionContext, id: string): Promise<void> {
+async function postRecord(context: SessionContext, id: string): Promise<void> {
+  const { store, client, persistence, signal } = context;
   // The stored entry has the uploaded URLs, and is absent if the user has discarded it meanwhile.
   const entry = selectOutboxEntry(store.getState(), id);
   if (!entry) return;
   const { url, body } = buildRecordRequest(entry);
   const { data: record } = await client.post(url, body, { signal });
   if (record?.id !== id) throw createClientError("invalid_response");
-  store.dispatch(entryConfirmed({ kind: entry.kind, record, confirmedAt: performance.now() }));
+
+  const confirmedRecord = { kind: entry.kind, record, confirmedAt: performance.now() };
+  const cachedLead = selectCachedLeadsById(store.getState()).get(entry.lead.id);
+  store.dispatch(entryConfirmed(confirmedRecord, cachedLead));
+  // The cache now has the phone's only copy, and its write timer does not run in the background.
+  await persistence.flushSlices();
   await store.dispatch(releaseEntryFiles([entry]));
 }
 

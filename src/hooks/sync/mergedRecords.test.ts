@@ -93,6 +93,16 @@ describe("useLeadDetail", () => {
   });
 });
 
+it("does not reopen an approved sale in the pending state that it was confirmed with", async () => {
+  const phone = await createSignedInPhone();
+  const saleId = await runAction(() => phone.saveSale(phone.api.addLead().id));
+  phone.api.addSale({ id: saleId, status: "approved" });
+
+  const { values } = await renderDataHook(phone, () => useSaleDetail(saleId).data?.status);
+
+  expect([...new Set(values)]).toEqual([undefined, "approved"]);
+});
+
 describe("useDashboard", () => {
   async function createOfflinePhoneWithDueLead() {
     const phone = new TestPhone();
@@ -122,6 +132,37 @@ describe("useDashboard", () => {
 
     expect(result.current.data.followUps).toEqual({ due: 0, overdue: 0 });
   });
+
+  it("keeps that count when the follow-up syncs and the refetch fails", async () => {
+    const { phone, lead } = await createOfflinePhoneWithDueLead();
+    await phone.saveFollowUp(lead.id, { nextDate: addDays(getToday(), 3) });
+    const { result } = await renderDataHook(phone, useDashboard);
+    phone.api.setError("GET /dashboard", "network_error");
+
+    await runAction(() => phone.setOnline(true));
+
+    expect(result.current.data.followUps).toEqual({ due: 0, overdue: 0 });
+  });
+
+  it.each([
+    ["POST /leads", (phone) => phone.saveLead(), "2,0"],
+    ["POST /sales", (phone, lead) => phone.saveSale(lead.id), "1,1"],
+  ])(
+    "counts a record once when its event precedes the response of %s",
+    async (route, saveRecord, expectedCounts) => {
+      const { phone, lead } = await createOfflinePhoneWithDueLead();
+      await saveRecord(phone, lead);
+      const { values } = await renderDataHook(phone, useDashboard);
+      phone.api.setError(route, "lost_response");
+      await runAction(() => phone.setOnline(true));
+
+      phone.api.setError(route, null);
+      await runAction(phone.runtime.drainOutbox);
+
+      const counts = values.map(({ data }) => [data.leads.open, data.sales.pending].join());
+      expect([...new Set(counts)]).toEqual([expectedCounts]);
+    },
+  );
 
   it("counts yesterday's due follow-up as overdue offline", async () => {
     const { phone } = await createOfflinePhoneWithDueLead();

@@ -8,15 +8,15 @@ import { buildLeadList } from "../../sync/leadList";
 import { selectCachedLeadItems, selectModifiedLeads } from "../../sync/mergedSelectors";
 import { toSyncedItem, type LeadListItem } from "../../sync/records";
 import type { PagedList } from "../../types/resource";
+import { useNewlyConfirmedRecords } from "./useNewlyConfirmedRecords";
 import { usePagedList } from "./usePagedList";
 import { useStableItems } from "./useStableItems";
-import { useUnlistedRecords } from "./useUnlistedRecords";
 
 /** The server's list plus unsynced leads. Cached leads are used while the server gives no answer. */
 export function useLeadList(filters: LeadFilters): PagedList<LeadListItem> {
   const query = useLeadPagesInfiniteQuery(filters);
   const list = usePagedList(query);
-  const unlistedRecords = useUnlistedRecords(query.currentData?.pages);
+  const confirmedRecords = useNewlyConfirmedRecords(query.currentData?.pages);
   const modifiedLeads = useAppSelector(selectModifiedLeads);
   const cachedLeads = useAppSelector(selectCachedLeadItems);
   const isCacheFilled = useAppSelector(selectIsLeadCacheFilled);
@@ -26,13 +26,13 @@ export function useLeadList(filters: LeadFilters): PagedList<LeadListItem> {
   const leads = useMemo(() => {
     const localLeads =
       serverLeads && !error
-        ? unlistedRecords.flatMap(({ kind, record }) =>
+        ? confirmedRecords.flatMap(({ kind, record }) =>
             kind === "lead" ? toSyncedItem(record) : [],
           )
         : cachedLeads;
     const sources = { modifiedLeads, serverLeads: serverLeads ?? [], localLeads };
     return buildLeadList(sources, JSON.parse(serializedFilters));
-  }, [serverLeads, error, unlistedRecords, cachedLeads, modifiedLeads, serializedFilters]);
+  }, [serverLeads, error, confirmedRecords, cachedLeads, modifiedLeads, serializedFilters]);
 
   // Without the server, an empty result means "none" only for leads that the cache would hold.
   const isCacheable = !filters.isClosed && !isLeadClosed(filters.status);

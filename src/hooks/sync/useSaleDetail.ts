@@ -1,23 +1,18 @@
 import { useMemo } from "react";
 
-import { useGetSaleQuery, type SaleDetail } from "../../api/generated";
+import { useGetSaleQuery } from "../../api/generated";
 import { useAppSelector } from "../../store/hooks";
-import { selectConfirmedRecords } from "../../store/outboxStatusSlice";
-import type { RootState } from "../../store/rootReducer";
 import { selectUnsyncedSales } from "../../sync/mergedSelectors";
 import type { SaleRecord } from "../../sync/records";
 import { toSaleRecord } from "../../sync/saleRecords";
 import type { Resource } from "../../types/resource";
+import { useNewlyConfirmedRecords } from "./useNewlyConfirmedRecords";
 import { useResource } from "./useResource";
-
-function selectConfirmedSale(state: RootState, saleId: string): SaleDetail | undefined {
-  const confirmed = selectConfirmedRecords(state).find(({ record }) => record.id === saleId);
-  return confirmed?.kind === "sale" ? confirmed.record : undefined;
-}
 
 export function useSaleDetail(saleId: string): Resource<SaleRecord> {
   const unsyncedSales = useAppSelector(selectUnsyncedSales);
-  const confirmedSale = useAppSelector((state) => selectConfirmedSale(state, saleId));
+  const confirmed = useNewlyConfirmedRecords().find(({ record }) => record.id === saleId);
+  const confirmedSale = confirmed?.kind === "sale" ? confirmed.record : undefined;
   const unsyncedSale = unsyncedSales.find(({ id }) => id === saleId);
   const resource = useResource(useGetSaleQuery({ saleId }, { skip: unsyncedSale !== undefined }));
   const serverSale = resource.data ?? confirmedSale;

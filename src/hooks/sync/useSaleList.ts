@@ -7,27 +7,27 @@ import { mergeListItems } from "../../sync/listMerging";
 import { selectUnsyncedSales } from "../../sync/mergedSelectors";
 import { toSyncedItem, type SaleListItem } from "../../sync/records";
 import type { PagedList } from "../../types/resource";
+import { useNewlyConfirmedRecords } from "./useNewlyConfirmedRecords";
 import { usePagedList } from "./usePagedList";
 import { useStableItems } from "./useStableItems";
-import { useUnlistedRecords } from "./useUnlistedRecords";
 
 /** The server's list plus unsynced sales. */
 export function useSaleList(filters: SaleFilters): PagedList<SaleListItem> {
   const query = useSalePagesInfiniteQuery(filters);
   const list = usePagedList(query);
-  const unlistedRecords = useUnlistedRecords(query.currentData?.pages);
+  const confirmedRecords = useNewlyConfirmedRecords(query.currentData?.pages);
   const unsyncedSales = useAppSelector(selectUnsyncedSales);
   const { status, sort } = filters;
 
   const sales = useMemo(() => {
     const isMatch = (sale: SaleSummary): boolean => !status || sale.status === status;
-    const unlistedSales = unlistedRecords.flatMap(({ kind, record }) =>
+    const confirmedSales = confirmedRecords.flatMap(({ kind, record }) =>
       kind === "sale" ? record : [],
     );
-    const syncedSales = [...(list.data ?? []), ...unlistedSales.filter(isMatch)].map(toSyncedItem);
+    const syncedSales = [...(list.data ?? []), ...confirmedSales.filter(isMatch)].map(toSyncedItem);
     const items = mergeListItems<SaleListItem>(unsyncedSales.filter(isMatch), syncedSales, sort);
     return list.data || items.length > 0 ? items : undefined;
-  }, [list.data, unlistedRecords, unsyncedSales, status, sort]);
+  }, [list.data, confirmedRecords, unsyncedSales, status, sort]);
 
   return { ...list, data: useStableItems(sales) };
 }

@@ -115,6 +115,18 @@ it("discards an entry only after a confirmation", async () => {
   expect(store.getState().outbox.entries).toEqual([]);
 });
 
+it("keeps the discard confirmation open when an automatic retry starts", async () => {
+  const { api } = await renderAppWithFailedSale("network_error");
+  await openScreen("Outbox");
+  fireEvent.press(screen.getByRole("button", { name: "Discard" }));
+
+  api.setError("POST /sales", "no_response");
+  await advanceTime(20_000);
+
+  expect(screen.getByText("Sending")).toBeOnTheScreen();
+  expect(screen.getByText("Discard this item?")).toBeOnTheScreen();
+});
+
 it("leaves the detail screen of a discarded record", async () => {
   const { saleId } = await renderAppWithFailedSale(DUPLICATE_SERIAL);
   await openScreen("SaleDetail", { saleId });
