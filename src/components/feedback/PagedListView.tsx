@@ -10,6 +10,7 @@ import { useRefreshControl } from "../../hooks/useRefreshControl";
 import type { PagedList } from "../../types/resource";
 import { getErrorMessage } from "../../utils/errorMessages";
 import { ErrorState } from "./ErrorState";
+import { ListCell } from "./ListCell";
 import { Notice } from "./Notice";
 import { SkeletonGroup } from "./Skeleton";
 
@@ -82,6 +83,7 @@ export function PagedListView<Item extends { id: string }>({
       data={list.data ?? []}
       keyExtractor={getItemId}
       contentContainerStyle={{ ...styles.content, paddingBottom }}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={hasRowGap ? RowGap : null}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={renderPlaceholder()}
