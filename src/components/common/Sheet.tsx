@@ -5,6 +5,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
+import { useIsFocused } from "@react-navigation/native";
 import {
   createContext,
   type ReactElement,
@@ -43,7 +44,9 @@ interface Props extends SheetState {
  * A text input keeps its state in a component inside the sheet: the portal delays props by a render.
  */
 export function Sheet({ isOpen, ...props }: Props): ReactElement | null {
-  return isOpen ? <OpenSheet {...props} /> : null;
+  // The portal would also cover a screen that a notification opens above this one.
+  const isScreenFocused = useIsFocused();
+  return isOpen && isScreenFocused ? <OpenSheet {...props} /> : null;
 }
 
 function OpenSheet({
@@ -56,13 +59,21 @@ function OpenSheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  // Replaces `modalRef` after unmounting, while the portal still shows the modal.
+  const closingModalRef = useRef<BottomSheetModal>(null);
   const [footerHeight, setFooterHeight] = useState(0);
   const paddingBottom = insets.bottom + spacing.lg;
 
   useHardwareBack(onClose);
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
+    return () => {
+      closingModalRef.current = modal;
+      // A change of keyboard or content height cancels an unforced close, leaving it mounted.
+      modal?.forceClose();
+    };
   }, []);
 
   // The modal also reports a dismissal after unmounting, when the next sheet may already be open.
@@ -80,6 +91,8 @@ function OpenSheet({
       backgroundComponent={Background}
       handleComponent={Handle}
       keyboardBlurBehavior="restore"
+      // A modal that is unmounted before its first layout still opens.
+      onChange={() => closingModalRef.current?.forceClose()}
       onDismiss={handleDismiss}
       stackBehavior="push"
       topInset={insets.top + spacing.xl}
