@@ -13,10 +13,11 @@ const PIN = { lat: 18.6, lng: 73.8 };
 const MOVED_PIN = { lat: 18.7, lng: 73.9 };
 const MOVE_EVENT = { nativeEvent: { coordinate: { latitude: 18.7, longitude: 73.9 } } };
 
-function renderMap(props) {
+function renderMap(props, { isReady = true } = {}) {
   const animateToRegion = jest.fn();
   const createMap = (overrides) => <PinMap pin={PIN} pinLabel="Shop" {...props} {...overrides} />;
   render(createMap(), { createNodeMock: () => ({ animateToRegion }) });
+  if (isReady) fireEvent(screen.root, "mapReady");
   return { animateToRegion, setPin: (pin) => screen.rerender(createMap({ pin })) };
 }
 
@@ -52,6 +53,16 @@ it("follows a pin that a location fix moved", () => {
   expect(animateToRegion).toHaveBeenCalledWith(
     expect.objectContaining(MOVE_EVENT.nativeEvent.coordinate),
   );
+});
+
+it("follows a fix that arrived before the map was ready", () => {
+  const { animateToRegion, setPin } = renderMap({}, { isReady: false });
+  setPin(MOVED_PIN);
+  animateToRegion.mockClear();
+
+  fireEvent(screen.root, "mapReady");
+
+  expect(animateToRegion).toHaveBeenCalledTimes(1);
 });
 
 it("keeps the user's zoom and position after a drag", () => {

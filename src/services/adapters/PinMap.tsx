@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from "react";
+import { type ReactElement, useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import MapView, { Circle, type LatLng, Marker, type Region } from "react-native-maps";
 
@@ -21,14 +21,17 @@ function toRegion(center: Coordinates, spanDegrees: number): Region {
 export function PinMap({ pin, accuracyCircle, onPinChange, pinLabel }: PinMapProps): ReactElement {
   const mapRef = useRef<MapView>(null);
   const visiblePinRef = useRef(pin);
+  // Android ignores animateToRegion until the map is ready.
+  const [isMapReady, setIsMapReady] = useState(false);
 
   // Follows a pin that a location fix moved. A pin that the user placed is already in view.
   useEffect(() => {
+    if (!isMapReady) return;
     const visiblePin = visiblePinRef.current;
     if (!pin || (pin.lat === visiblePin?.lat && pin.lng === visiblePin.lng)) return;
     visiblePinRef.current = pin;
     mapRef.current?.animateToRegion(toRegion(pin, STREET_SPAN_DEGREES));
-  }, [pin]);
+  }, [isMapReady, pin]);
 
   function movePin({ nativeEvent: { coordinate } }: { nativeEvent: { coordinate: LatLng } }): void {
     if (!onPinChange) return;
@@ -51,6 +54,7 @@ export function PinMap({ pin, accuracyCircle, onPinChange, pinLabel }: PinMapPro
       toolbarEnabled={false}
       poiClickEnabled={false}
       moveOnMarkerPress={false}
+      onMapReady={() => setIsMapReady(true)}
       onPress={movePin}
     >
       {accuracyCircle && (
@@ -67,6 +71,8 @@ export function PinMap({ pin, accuracyCircle, onPinChange, pinLabel }: PinMapPro
           coordinate={toLatLng(pin)}
           pinColor={colors.primary}
           draggable={isEditable}
+          // A press that bubbled to the map would mark a measured location as manual.
+          stopPropagation
           onDragEnd={movePin}
         />
       )}

@@ -4,10 +4,27 @@ import { location } from "./location";
 
 jest.mock("expo-location", () => ({
   Accuracy: {},
+  PermissionStatus: { DENIED: "denied" },
+  getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
   enableNetworkProviderAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
 }));
+
+it.each([
+  [{ android: { accuracy: "fine" } }, "granted"],
+  [{ android: { accuracy: "coarse" } }, "denied"],
+  [{ ios: { accuracy: "full" } }, "granted"],
+  [{ ios: { accuracy: "reduced" } }, "denied"],
+])("reports a permission with %j as %s", async (details, expectedStatus) => {
+  const response = { status: "granted", granted: true, canAskAgain: true, ...details };
+  Location.getForegroundPermissionsAsync.mockResolvedValue(response);
+  Location.requestForegroundPermissionsAsync.mockResolvedValue(response);
+
+  expect(await location.permission.requestAccess()).toBe(expectedStatus);
+  expect(await location.permission.getStatus()).toBe(expectedStatus);
+});
 
 describe("enableServices while location is switched off", () => {
   beforeEach(() => Location.hasServicesEnabledAsync.mockResolvedValue(false));

@@ -3,10 +3,20 @@ import * as Location from "expo-location";
 import type { LocationProvider } from "../location";
 import { createPermission } from "./permission";
 
+/** Approximate location never reaches the required accuracy, so it counts as a refusal. */
+function requirePreciseAccess(
+  response: Location.LocationPermissionResponse,
+): Location.LocationPermissionResponse {
+  const isApproximate =
+    response.android?.accuracy === "coarse" || response.ios?.accuracy === "reduced";
+  if (!response.granted || !isApproximate) return response;
+  return { ...response, granted: false, status: Location.PermissionStatus.DENIED };
+}
+
 export const location: LocationProvider = {
   permission: createPermission(
-    Location.getForegroundPermissionsAsync,
-    Location.requestForegroundPermissionsAsync,
+    () => Location.getForegroundPermissionsAsync().then(requirePreciseAccess),
+    () => Location.requestForegroundPermissionsAsync().then(requirePreciseAccess),
   ),
 
   async enableServices() {
