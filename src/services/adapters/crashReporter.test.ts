@@ -78,6 +78,17 @@ it("redacts a fatal error before Crashlytics's global handler receives it", () =
   expect(inspectCalls(crashlyticsHandler)).not.toMatch(SENSITIVE_VALUES);
 });
 
+it("records a non-fatal global error without Crashlytics's handler, which exits", () => {
+  const crashlyticsHandler = jest.fn();
+  ErrorUtils.setGlobalHandler(crashlyticsHandler);
+  createCrashReporter();
+
+  ErrorUtils.getGlobalHandler()(new Error("Listener failed"), false);
+
+  expect(crashlytics.recordError).toHaveBeenCalledTimes(1);
+  expect(crashlyticsHandler).not.toHaveBeenCalled();
+});
+
 it.each(["getCrashlytics", "setUserId", "recordError"])("survives a failure of %s", (name) => {
   crashlytics[name].mockImplementation(() => {
     throw new Error("Firebase is unavailable");

@@ -27,13 +27,17 @@ async function callCrashlytics(operation: (crashlytics: Crashlytics) => unknown)
   }
 }
 
+function recordNonFatalError(error: unknown): void {
+  void callCrashlytics((crashlytics) => recordError(crashlytics, redactError(error)));
+}
+
 export function createCrashReporter(): CrashReporter {
-  // getCrashlytics installs the global handler that reports fatal errors, messages included.
+  // getCrashlytics installs a global handler that reports any error with its message, then exits.
   void callCrashlytics((crashlytics) => {
     if (!crashlytics.isCrashlyticsCollectionEnabled) return;
-    const reportUncaughtError = ErrorUtils.getGlobalHandler();
+    const reportFatalError = ErrorUtils.getGlobalHandler();
     ErrorUtils.setGlobalHandler((error, isFatal) =>
-      reportUncaughtError(redactError(error), isFatal),
+      isFatal ? reportFatalError(redactError(error), isFatal) : recordNonFatalError(error),
     );
   });
 
@@ -45,7 +49,6 @@ export function createCrashReporter(): CrashReporter {
           setAttribute(crashlytics, "role", user?.role ?? ""),
         ]),
       ),
-    recordError: (error) =>
-      void callCrashlytics((crashlytics) => recordError(crashlytics, redactError(error))),
+    recordError: recordNonFatalError,
   };
 }
