@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -9,6 +10,7 @@ import type { ViewfinderProps } from "../../services/camera";
 import { AppText } from "../common/AppText";
 import { Icon } from "../common/Icon";
 import { Screen } from "../common/Screen";
+import { ScreenScrollView } from "../common/ScreenScrollView";
 import { Touchable } from "../common/Touchable";
 import { EmptyState } from "../feedback/EmptyState";
 import { CameraPermissionPrompt } from "./CameraPermissionPrompt";
@@ -28,6 +30,8 @@ export function CameraFrame({ title, hint, renderViewfinder, shutter }: Props): 
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const permission = usePermission(useServices().camera.permission);
+  // A mounted viewfinder keeps the camera and torch on below a screen that a notification opens.
+  const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
   const onError = useCallback(() => setHasFailed(true), []);
@@ -43,13 +47,19 @@ export function CameraFrame({ title, hint, renderViewfinder, shutter }: Props): 
   if (hasFailed) {
     return (
       <Screen title={title} hasBanner={false}>
-        <EmptyState
-          icon="camera"
-          tone="neutral"
-          title={t("camera.unavailableTitle")}
-          message={t("camera.unavailableMessage")}
-          action={{ label: t("common.retry"), icon: "refresh", onPress: () => setHasFailed(false) }}
-        />
+        <ScreenScrollView>
+          <EmptyState
+            icon="camera"
+            tone="neutral"
+            title={t("camera.unavailableTitle")}
+            message={t("camera.unavailableMessage")}
+            action={{
+              label: t("common.retry"),
+              icon: "refresh",
+              onPress: () => setHasFailed(false),
+            }}
+          />
+        </ScreenScrollView>
       </Screen>
     );
   }
@@ -57,7 +67,7 @@ export function CameraFrame({ title, hint, renderViewfinder, shutter }: Props): 
   return (
     <DarkScreen title={title}>
       <View style={[styles.viewfinder, { height: width * SENSOR_ASPECT_RATIO }]}>
-        {permission.status === "granted" && renderViewfinder({ isTorchOn, onError })}
+        {isFocused && permission.status === "granted" && renderViewfinder({ isTorchOn, onError })}
       </View>
       <View style={styles.footer}>
         <AppText variant="label" color={colors.onPrimary} isCentered>

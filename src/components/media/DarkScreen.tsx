@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -20,9 +20,10 @@ export function DarkScreen({ title, headerEnd, children }: Props): ReactElement 
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom, paddingTop: insets.top }]}>
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <View style={styles.header}>
         <IconButton
           icon="close"

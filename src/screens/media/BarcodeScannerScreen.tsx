@@ -32,7 +32,7 @@ export function BarcodeScannerScreen({ route }: RootScreenProps<"BarcodeScanner"
         <>
           <camera.BarcodeViewfinder {...props} onScan={handleScan} />
           <View style={styles.target} />
-          <View aria-live="polite" style={styles.notice}>
+          <View aria-live="polite" collapsable={false} style={styles.notice}>
             {hasIgnoredBarcode && (
               <Notice tone="warning" icon="warning" message={t("scanner.notSerial")} />
             )}

@@ -46,6 +46,14 @@ describe("camera", () => {
     expect(onResult).toHaveBeenCalledWith({ file: { name, mimeType: "image/jpeg" }, url: null });
   });
 
+  it("releases the camera below another screen", async () => {
+    await openCamera();
+
+    await openScreen("Notifications");
+
+    expect(screen.UNSAFE_queryByType(services.camera.PhotoViewfinder)).toBeNull();
+  });
+
   it("returns null when it is closed", async () => {
     await openCamera();
 
