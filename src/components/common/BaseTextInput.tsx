@@ -1,22 +1,30 @@
 import { type ReactElement, type Ref, useContext } from "react";
-import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { Platform, StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { colors, sizes, typography } from "../../constants/theme";
 import { useServices } from "../../hooks/useServices";
 import { useDirection } from "./Direction";
 import { InSheetContext } from "./Sheet";
 
+// On Android, false also removes the suggestions through which Indic keyboards transliterate.
+const DEFAULT_AUTO_CORRECT = Platform.OS === "android" ? undefined : false;
+
 export interface BaseTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
 /** An unframed input that follows the layout direction and, in a sheet, lifts it above the keyboard. */
-export function BaseTextInput({ style, ...props }: BaseTextInputProps): ReactElement {
+export function BaseTextInput({
+  autoCorrect = DEFAULT_AUTO_CORRECT,
+  style,
+  ...props
+}: BaseTextInputProps): ReactElement {
   const { SheetTextInput } = useServices().ui;
   const Input = useContext(InSheetContext) ? SheetTextInput : TextInput;
   const textAlign = useDirection() === "rtl" ? "right" : "left";
   return (
     <Input
+      autoCorrect={autoCorrect}
       placeholderTextColor={colors.secondaryText}
       style={[styles.input, { textAlign }, style]}
       {...props}

@@ -51,7 +51,8 @@ export function TextField({
         {prefix ? <AppText variant="heading">{prefix}</AppText> : null}
         <BaseTextInput
           aria-label={label}
-          autoCorrect={false}
+          accessibilityHint={error ?? hint}
+          autoCorrect={isLeftToRight ? false : undefined}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -31,9 +31,10 @@ export function OtpInput({ code, onChange }: Props): ReactElement {
         aria-label={t("otp.fieldLabel")}
         autoComplete="one-time-code"
         autoFocus
-        caretHidden
         inputMode="numeric"
         onChangeText={(text) => onChange(extractOtpDigits(text))}
+        // `caretHidden` would also disable the paste menu on Android.
+        selectionColor="transparent"
         style={styles.input}
         value={code}
       />
