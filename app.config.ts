@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { AndroidConfig, withAndroidStyles } from "expo/config-plugins";
 
 import { version } from "./package.json";
 
@@ -37,6 +38,20 @@ function validateReleaseEnvironment(): void {
   }
 }
 
+/** Some makers' dark modes invert the colours of an app whose theme does not opt out. */
+function disableForceDark(config: ExpoConfig): ExpoConfig {
+  return withAndroidStyles(config, (stylesConfig) => ({
+    ...stylesConfig,
+    modResults: AndroidConfig.Styles.assignStylesValue(stylesConfig.modResults, {
+      add: true,
+      parent: AndroidConfig.Styles.getAppThemeGroup(),
+      name: "android:forceDarkAllowed",
+      value: "false",
+      targetApi: "29",
+    }),
+  }));
+}
+
 export default function createConfig(): ExpoConfig {
   const { env } = process;
   if (env.APP_VARIANT !== "development") validateReleaseEnvironment();
@@ -48,7 +63,7 @@ export default function createConfig(): ExpoConfig {
       ? ["@react-native-firebase/app", "@react-native-firebase/crashlytics"]
       : [];
 
-  return {
+  return disableForceDark({
     name: "TyreSetu",
     slug: "tyresetu",
     version,
@@ -113,5 +128,5 @@ export default function createConfig(): ExpoConfig {
       ],
       ["react-native-maps", { androidGoogleMapsApiKey: env.GOOGLE_MAPS_API_KEY }],
     ],
-  };
+  });
 }

@@ -1,3 +1,6 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { useFonts } from "expo-font";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useEffect } from "react";
@@ -20,6 +23,8 @@ import { useAppDispatch, useAppSelector } from "./store/hooks";
 import { selectSessionPhase } from "./store/sessionSlice";
 import { restoreState } from "./store/sessionThunks";
 import type { AppStore } from "./store/store";
+
+const ICON_FONTS = { ...Ionicons.font, ...MaterialCommunityIcons.font };
 
 interface Props {
   store: AppStore;
@@ -49,10 +54,13 @@ function AppContent(): ReactElement | null {
   const dispatch = useAppDispatch();
   const phase = useAppSelector(selectSessionPhase);
   const isRestoring = phase === "restoring";
+  // An icon has no width until its font loads, which would shift the first screen.
+  const [areFontsLoaded, fontError] = useFonts(ICON_FONTS);
+  const isReady = !isRestoring && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    if (!isRestoring) hideSplashScreen();
-  }, [isRestoring]);
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
 
   if (isRestoring) return null;
   return (

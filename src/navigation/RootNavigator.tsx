@@ -17,6 +17,8 @@ const THEME = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, background: colors.background, primary: colors.primary },
 };
+// iOS 26's full-screen back swipe would compete with the map and the photo viewer.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 const ACTIVE_USER_SLOTS = { banner: <SyncBanner /> };
 const EMPTY_SLOTS = {};
 
@@ -32,7 +34,7 @@ export function RootNavigator(): ReactElement {
     >
       <BottomSheetModalProvider>
         <ScreenSlotsContext value={screens.Tabs ? ACTIVE_USER_SLOTS : EMPTY_SLOTS}>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
             <Stack.Group navigationKey={routeGroup}>
               {Object.entries(screens).map(([name, component]) => (
                 <Stack.Screen key={name} name={name} component={component as ComponentType} />

@@ -9,6 +9,8 @@ export function AppToaster(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Toaster
+      // On iOS the overlay is modal, so VoiceOver could not leave a toast.
+      fullWindowOverlay={false}
       offset={insets.top + sizes.header}
       theme="dark"
       toastOptions={{ titleStyle: typography.label }}
