@@ -1,3 +1,4 @@
+import { HttpError } from "../../dev/api/routing";
 import { generatedApi } from "../api/generated";
 import { createSignedInPhone, runTimers, TestPhone } from "../testing/TestPhone";
 import { DAY_MS } from "../utils/dates";
@@ -87,6 +88,22 @@ describe("sign-out", () => {
     expect(phone.api.database.tokens.size).toBe(0);
   });
 
+  it("discards a renewed token that arrives during the next user's session", async () => {
+    const phone = await createSignedInPhone({ isOnline: false });
+    phone.api.setResponse(
+      "POST /auth/token",
+      () => new Promise((resolve) => setTimeout(resolve, 2_000, { token: "renewed" })),
+    );
+    jest.setSystemTime(Date.now() + 2 * DAY_MS);
+    phone.setOnline(true);
+
+    await phone.signOut();
+    await phone.signIn({ id: "expert-2" });
+
+    expect(phone.api.getRequests("POST /auth/token")).toHaveLength(1);
+    expect(phone.api.database.tokens.get(phone.services.tokenStorage.token)).toBe("expert-2");
+  });
+
   it("discards a response that arrives afterwards", async () => {
     const phone = new TestPhone();
     const getDashboard = phone.api.routes["GET /dashboard"];
@@ -116,6 +133,20 @@ describe("a 401", () => {
       supportContact: "support@example.com",
     });
     expect(phone.state.outbox.entries).toMatchObject([{ error: null }]);
+  });
+
+  it("that arrives after the next sign-in leaves the new session", async () => {
+    const phone = await createSignedInPhone();
+    const error = new HttpError(401, "invalid_token");
+    phone.api.setResponse(
+      "POST /auth/sign-out",
+      () => new Promise((_resolve, reject) => setTimeout(reject, 2_000, error)),
+    );
+
+    await phone.signOut();
+    await phone.signIn({ id: "expert-2" });
+
+    expect(phone.state.session.phase).toBe("signed_in");
   });
 
   it("for another token leaves the current session", async () => {
