@@ -17,6 +17,11 @@ body {
   isolation: isolate;
 }
 
+/* Android's fonts. Linux's own fallback picks fonts that cover only part of Tamil and Urdu. */
+#root :not([style*="font-family"]) {
+  font-family: Roboto, Arial, "Noto Sans Tamil", "Noto Naskh Arabic", sans-serif;
+}
+
 /* A phone draws neither scroll bars that take up space nor a focus ring on text inputs. */
 #root * {
   scrollbar-width: none;
