@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-/** Runs in the page. Reports text that leaves the window, is clipped, or breaks inside a word. */
+/** Runs in the page. Reports text that overflows, is clipped, or breaks inside a word. */
 function findTextProblems() {
   const problems: string[] = [];
   const range = document.createRange();
@@ -8,13 +8,16 @@ function findTextProblems() {
 
   function isClipped(element: Element | null, bounds: DOMRect): boolean {
     if (!element) return bounds.left < -1 || bounds.right > innerWidth + 1;
-    const { overflowX, textOverflow, webkitLineClamp } = getComputedStyle(element);
+    const { boxShadow, overflowX, textOverflow, webkitLineClamp } = getComputedStyle(element);
     if (overflowX === "auto" || overflowX === "scroll") return false;
     if (webkitLineClamp !== "none" && element.scrollHeight > element.clientHeight + 4) return true;
     if (textOverflow === "ellipsis" && element.scrollWidth > element.clientWidth) return true;
     const { left, right } = element.getBoundingClientRect();
     const isOutside = bounds.left < left - 1 || bounds.right > right + 1;
-    return (overflowX === "hidden" && isOutside) || isClipped(element.parentElement, bounds);
+    const isCard = boxShadow !== "none";
+    return (
+      ((overflowX === "hidden" || isCard) && isOutside) || isClipped(element.parentElement, bounds)
+    );
   }
 
   while (walker.nextNode()) {

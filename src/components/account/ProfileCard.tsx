@@ -8,6 +8,7 @@ import { formatPhone } from "../../utils/formatValues";
 import { AppText } from "../common/AppText";
 import { Avatar } from "../common/Avatar";
 import { Badge } from "../common/Badge";
+import { BadgeRow } from "../common/BadgeRow";
 import { Card } from "../common/Card";
 
 export function ProfileCard({ account }: { account: Account }): ReactElement {
@@ -18,12 +19,12 @@ export function ProfileCard({ account }: { account: Account }): ReactElement {
       <View style={styles.details}>
         <AppText variant="title">{account.name}</AppText>
         <AppText variant="caption">{formatPhone(account.phone)}</AppText>
-        <View style={styles.badges}>
+        <BadgeRow>
           <Badge label={t(`roles.${account.role}`)} tone="neutral" />
           {account.territory && (
             <Badge label={account.territory.name} icon="location" tone="info" />
           )}
-        </View>
+        </BadgeRow>
       </View>
     </Card>
   );
@@ -32,5 +33,4 @@ export function ProfileCard({ account }: { account: Account }): ReactElement {
 const styles = StyleSheet.create({
   card: { alignItems: "center", flexDirection: "row", gap: spacing.md },
   details: { flex: 1 },
-  badges: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs, marginTop: spacing.xs },
 });

@@ -4,18 +4,17 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { Registration } from "../../api/generated";
-import { colors, radii, spacing } from "../../constants/theme";
+import { radii, spacing } from "../../constants/theme";
 import { STATUS_APPEARANCES } from "../../utils/admin/userAppearance";
 import { toServerAttachment } from "../../utils/attachments";
 import { formatAge } from "../../utils/formatDates";
 import { joinCaption } from "../../utils/leads/leadSummary";
 import { AppText } from "../common/AppText";
 import { Badge } from "../common/Badge";
+import { BadgeRow } from "../common/BadgeRow";
 import { Card } from "../common/Card";
-import { Icon } from "../common/Icon";
 import { Skeleton } from "../feedback/Skeleton";
 import { AttachmentImage } from "../media/AttachmentImage";
-import { BadgeRow } from "./BadgeRow";
 import { UserStatusBadge } from "./UserStatusBadge";
 
 const PHOTO_SIZE = 88;
@@ -58,7 +57,6 @@ export const RegistrationCard = memo(function RegistrationCard({
           )}
         </BadgeRow>
       </View>
-      <Icon name="chevron-forward" size={20} color={colors.secondaryText} />
     </Card>
   );
 });

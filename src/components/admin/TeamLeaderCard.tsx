@@ -5,9 +5,9 @@ import { useTranslation } from "react-i18next";
 import type { UserSummary } from "../../api/generated";
 import { formatPhone } from "../../utils/formatValues";
 import { Badge } from "../common/Badge";
+import { BadgeRow } from "../common/BadgeRow";
 import { ListRow } from "../common/ListRow";
 import { RowGroup } from "../common/RowGroup";
-import { BadgeRow } from "./BadgeRow";
 import { UserAvatar } from "./UserAvatar";
 
 interface Props {

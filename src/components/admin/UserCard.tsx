@@ -7,9 +7,9 @@ import { ROLE_APPEARANCES } from "../../utils/admin/userAppearance";
 import { formatPhone } from "../../utils/formatValues";
 import { AppText } from "../common/AppText";
 import { Badge } from "../common/Badge";
+import { BadgeRow } from "../common/BadgeRow";
 import { ListRow } from "../common/ListRow";
 import { RowGroup } from "../common/RowGroup";
-import { BadgeRow } from "./BadgeRow";
 import { UserAvatar } from "./UserAvatar";
 import { UserStatusBadge } from "./UserStatusBadge";
 

@@ -6,10 +6,10 @@ import type { UserDetail } from "../../api/generated";
 import { spacing } from "../../constants/theme";
 import { formatNumber } from "../../utils/formatValues";
 import { AppText } from "../common/AppText";
+import { BadgeRow } from "../common/BadgeRow";
 import { CallButton } from "../common/CallButton";
 import { ListRow } from "../common/ListRow";
 import { RowGroup } from "../common/RowGroup";
-import { BadgeRow } from "./BadgeRow";
 import { UserAvatar } from "./UserAvatar";
 import { UserStatusBadge } from "./UserStatusBadge";
 

@@ -11,11 +11,13 @@ const MAX_LARGE_TITLE_LENGTH = 14;
 
 interface Props {
   title?: string | ReactElement;
+  /** Short status text beside the title, or below it when both do not fit. */
+  caption?: string;
   onBack?: () => void;
   children?: ReactNode;
 }
 
-export function ScreenHeader({ title, onBack, children }: Props): ReactElement {
+export function ScreenHeader({ title, caption, onBack, children }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={[styles.header, onBack && styles.withBack]}>
@@ -31,6 +33,11 @@ export function ScreenHeader({ title, onBack, children }: Props): ReactElement {
         ) : (
           title
         )}
+        {caption ? (
+          <AppText variant="small" style={styles.caption}>
+            {caption}
+          </AppText>
+        ) : null}
       </View>
       {children}
     </View>
@@ -48,5 +55,15 @@ const styles = StyleSheet.create({
     paddingStart: spacing.lg,
   },
   withBack: { paddingStart: spacing.xs },
-  title: { flex: 1, paddingEnd: spacing.xs, paddingVertical: spacing.xs },
+  title: {
+    alignItems: "center",
+    columnGap: spacing.md,
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    paddingEnd: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
+  caption: { marginEnd: spacing.sm },
 });

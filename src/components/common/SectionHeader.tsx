@@ -14,7 +14,7 @@ interface Props {
 export function SectionHeader({ title, action, end }: Props): ReactElement {
   return (
     <View style={[styles.header, action && styles.withAction]}>
-      <AppText role="heading" variant="heading">
+      <AppText role="heading" variant="heading" style={action && styles.titleBesideAction}>
         {title}
       </AppText>
       {action && <TextButton {...action} />}
@@ -33,5 +33,6 @@ const styles = StyleSheet.create({
     marginTop: spacing.xs,
   },
   // The action's 48 dp target extends into the gaps around the header.
-  withAction: { marginBottom: -spacing.md, marginTop: -spacing.sm },
+  withAction: { alignItems: "flex-start", marginBottom: -spacing.md, marginTop: -spacing.sm },
+  titleBesideAction: { paddingTop: spacing.md },
 });

@@ -1,17 +1,20 @@
 import type { ReactElement } from "react";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Toaster } from "sonner-native";
 
-import { sizes, typography } from "../../constants/theme";
+import { sizes, spacing, typography } from "../../constants/theme";
 
-/** Toasts appear below the header, where they cover neither the back button nor the main action. */
+const ACTION_BAR_CLEARANCE = sizes.control + 3 * spacing.md;
+
+/** Toasts appear above the tab bar or action bar, and rise with the keyboard. */
 export function AppToaster(): ReactElement {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   return (
     <Toaster
-      // On iOS the overlay is modal, so VoiceOver could not leave a toast.
-      fullWindowOverlay={false}
-      offset={insets.top + sizes.header}
+      offset={Math.max(insets.bottom, keyboardHeight) + ACTION_BAR_CLEARANCE}
+      position="bottom-center"
       theme="dark"
       toastOptions={{ titleStyle: typography.label }}
       visibleToasts={1}

@@ -1,11 +1,14 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { spacing, type Tone } from "../../constants/theme";
 import { AppText } from "../common/AppText";
 import { Button, type ButtonProps } from "../common/Button";
 import type { IconName } from "../common/Icon";
 import { IconCircle } from "../common/IconCircle";
+
+/** In a lower window a smaller icon leaves room for the action. */
+const COMPACT_WINDOW_HEIGHT = 700;
 
 interface Props {
   icon: IconName;
@@ -22,9 +25,10 @@ export function EmptyState({
   message,
   action,
 }: Props): ReactElement {
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   return (
-    <View style={styles.container}>
-      <IconCircle icon={icon} tone={tone} size={112} />
+    <View style={[styles.container, isCompact && styles.compact]}>
+      <IconCircle icon={icon} tone={tone} size={isCompact ? 72 : 112} />
       <AppText role="heading" variant="title" isCentered style={styles.spaced}>
         {title}
       </AppText>
@@ -47,6 +51,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
+  compact: { paddingHorizontal: 0, paddingVertical: spacing.sm },
   spaced: { marginTop: spacing.sm },
   action: { maxWidth: "100%", paddingHorizontal: spacing.xl },
 });

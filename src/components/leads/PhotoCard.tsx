@@ -53,9 +53,7 @@ export function PhotoCard({
           <View style={styles.details}>
             <View style={styles.titleRow}>
               <AppText variant="heading">{record.customerName}</AppText>
-              <AppText variant="small" style={styles.age}>
-                {age}
-              </AppText>
+              <AppText variant="small">{age}</AppText>
             </View>
             {record.regNumber ? <NumberPlate regNumber={record.regNumber} /> : null}
             {children}
@@ -82,8 +80,8 @@ const styles = StyleSheet.create({
     alignItems: "baseline",
     columnGap: spacing.sm,
     flexDirection: "row",
+    flexWrap: "wrap",
     justifyContent: "space-between",
   },
-  age: { flexShrink: 0 },
   cornerButton: { bottom: spacing.sm, end: spacing.sm, position: "absolute" },
 });

@@ -43,11 +43,9 @@ export function NotificationPermissionCard({ isDismissible = false }: Props): Re
     <Card style={styles.card}>
       <View style={styles.row}>
         <IconCircle icon="notifications" tone="primary" />
-        <View style={styles.text}>
-          <AppText variant="emphasis">{t("notifications.permissionTitle")}</AppText>
-          <AppText variant="caption">{t("notifications.permissionMessage")}</AppText>
-        </View>
+        <AppText variant="emphasis">{t("notifications.permissionTitle")}</AppText>
       </View>
+      <AppText variant="caption">{t("notifications.permissionMessage")}</AppText>
       <PermissionButtons permission={permission}>
         {isDismissible && (
           <Button
@@ -64,6 +62,5 @@ export function NotificationPermissionCard({ isDismissible = false }: Props): Re
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  row: { flexDirection: "row", gap: spacing.md },
-  text: { flex: 1 },
+  row: { alignItems: "center", flexDirection: "row", gap: spacing.md },
 });

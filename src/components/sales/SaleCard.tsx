@@ -4,10 +4,11 @@ import { useTranslation } from "react-i18next";
 
 import { useAccount } from "../../hooks/sync/useAccount";
 import type { SaleListItem } from "../../sync/records";
-import { formatRupees } from "../../utils/formatValues";
+import { formatNumber, formatRupees } from "../../utils/formatValues";
 import { joinCaption } from "../../utils/leads/leadSummary";
 import { AppText } from "../common/AppText";
 import { Badge } from "../common/Badge";
+import { BadgeRow } from "../common/BadgeRow";
 import { PhotoCard } from "../leads/PhotoCard";
 import { SyncBadge } from "../sync/SyncBadge";
 import { SALE_STATUS_APPEARANCE } from "./saleAppearance";
@@ -20,10 +21,11 @@ export const SaleCard = memo(function SaleCard({ sale }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOwnSale = useAccount().id === sale.recordedById;
+  const appearance = SALE_STATUS_APPEARANCE[sale.status];
   return (
     <PhotoCard
       record={sale}
-      tag={{ label: t(`saleStatuses.${sale.status}`), ...SALE_STATUS_APPEARANCE[sale.status] }}
+      tag={{ icon: "tyre", tone: appearance.tone, label: formatNumber(sale.quantity) }}
       onPress={() => navigation.navigate("SaleDetail", { saleId: sale.id })}
     >
       <AppText variant="label">
@@ -32,7 +34,10 @@ export const SaleCard = memo(function SaleCard({ sale }: Props): ReactElement {
       {!isOwnSale && (
         <AppText variant="small">{t("sale.recordedBy", { name: sale.recordedByName })}</AppText>
       )}
-      <SaleOutcome sale={sale} />
+      <BadgeRow>
+        <Badge {...appearance} label={t(`saleStatuses.${sale.status}`)} />
+        <SaleOutcome sale={sale} />
+      </BadgeRow>
     </PhotoCard>
   );
 });
@@ -54,7 +59,7 @@ function SaleOutcome({ sale }: Props): ReactElement {
     <Badge
       label={t("points.amount", { count: sale.points })}
       icon={sale.status === "approved" ? "star" : "star-outline"}
-      tone={SALE_STATUS_APPEARANCE[sale.status].tone}
+      tone="neutral"
     />
   );
 }

@@ -12,7 +12,6 @@ import { Badge } from "../common/Badge";
 import { Card } from "../common/Card";
 import { ListRow } from "../common/ListRow";
 import { ProgressBar } from "../common/ProgressBar";
-import { WrapRow } from "../common/WrapRow";
 
 interface Props {
   expert: TeamExpert;
@@ -35,11 +34,11 @@ export const ExpertCard = memo(function ExpertCard({ expert, month }: Props): Re
       >
         {expert.status === "inactive" && <Badge label={t("team.inactive")} tone="neutral" />}
       </ListRow>
-      <WrapRow columnCount={3} style={styles.metrics}>
+      <View style={styles.metrics}>
         <Metric value={formatNumber(expert.leadCount)} label={t("common.leads")} />
         <Metric value={formatPercent(expert.conversionPercent)} label={t("common.conversion")} />
         <Metric value={formatNumber(expert.points)} label={t("common.points")} />
-      </WrapRow>
+      </View>
       <ProgressBar label={t("common.conversion")} percent={expert.conversionPercent ?? 0} />
     </Card>
   );
@@ -47,7 +46,7 @@ export const ExpertCard = memo(function ExpertCard({ expert, month }: Props): Re
 
 function Metric({ value, label }: { value: string; label: string }): ReactElement {
   return (
-    <View>
+    <View style={styles.metric}>
       <AppText variant="heading">{value}</AppText>
       <AppText variant="small">{label}</AppText>
     </View>
@@ -56,5 +55,11 @@ function Metric({ value, label }: { value: string; label: string }): ReactElemen
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: spacing.xs },
-  metrics: { marginBottom: spacing.sm },
+  metrics: {
+    columnGap: spacing.sm,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    marginBottom: spacing.sm,
+  },
+  metric: { flexGrow: 1 },
 });
