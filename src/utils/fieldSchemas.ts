@@ -53,4 +53,11 @@ export function createParsedSchema<Value>(
   });
 }
 
+/** For a choice or an attachment, whose empty value is null. */
+export function createNonNullSchema<Value>(
+  getMessage: () => string,
+): z.ZodType<Value, Value | null> {
+  return z.custom<Value>((value) => value !== null, { error: getMessage });
+}
+
 export const phoneSchema = createParsedSchema(parsePhone, () => t("errors.invalid_phone"));

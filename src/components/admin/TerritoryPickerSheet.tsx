@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import type { TerritoryDetail } from "../../api/generated";
 import { useTerritoryPagesInfiniteQuery } from "../../api/pagedApi";
-import { useSearch } from "../../hooks/admin/useSearch";
+import { useSearch } from "../../hooks/useSearch";
 import { usePagedList } from "../../hooks/sync/usePagedList";
 import { Icon } from "../common/Icon";
 import { SearchBar } from "../common/SearchBar";

@@ -5,10 +5,10 @@ import { StyleSheet, View } from "react-native";
 import type { UserDetail } from "../../api/generated";
 import { spacing } from "../../constants/theme";
 import { formatNumber } from "../../utils/formatValues";
-import { AppText } from "../common/AppText";
 import { BadgeRow } from "../common/BadgeRow";
 import { CallButton } from "../common/CallButton";
 import { ListRow } from "../common/ListRow";
+import { Metric } from "../common/Metric";
 import { RowGroup } from "../common/RowGroup";
 import { UserAvatar } from "./UserAvatar";
 import { UserStatusBadge } from "./UserStatusBadge";
@@ -29,26 +29,16 @@ export function UserOverviewCard({ user }: { user: UserDetail }): ReactElement {
       {user.role !== "admin" && (
         <View style={styles.counts}>
           {user.role === "team_leader" && (
-            <Count value={user.expertCount} label={t("tabs.experts")} />
+            <Metric value={formatNumber(user.expertCount)} label={t("tabs.experts")} />
           )}
-          <Count value={user.openLeadCount} label={t("users.openLeads")} />
-          <Count value={user.pendingSaleCount} label={t("users.pendingSales")} />
+          <Metric value={formatNumber(user.openLeadCount)} label={t("users.openLeads")} />
+          <Metric value={formatNumber(user.pendingSaleCount)} label={t("users.pendingSales")} />
         </View>
       )}
     </RowGroup>
   );
 }
 
-function Count({ value, label }: { value: number; label: string }): ReactElement {
-  return (
-    <View accessible style={styles.count}>
-      <AppText variant="heading">{formatNumber(value)}</AppText>
-      <AppText variant="small">{label}</AppText>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   counts: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md, paddingVertical: spacing.md },
-  count: { flexGrow: 1, maxWidth: "100%" },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import type { ListUsersApiArg, UserSummary } from "../../api/generated";
 import { useUserPagesInfiniteQuery } from "../../api/pagedApi";
-import { useSearch } from "../../hooks/admin/useSearch";
+import { useSearch } from "../../hooks/useSearch";
 import { usePagedList } from "../../hooks/sync/usePagedList";
 import type { NamedRecord } from "../../utils/admin/namedRecord";
 import { formatPhone } from "../../utils/formatValues";

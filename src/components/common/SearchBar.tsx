@@ -25,7 +25,6 @@ export function SearchBar({ value, onChangeText, placeholder, end }: Props): Rea
         role="searchbox"
         aria-label={placeholder}
         autoCapitalize="none"
-        autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_NAME_LENGTH}
         onChangeText={onChangeText}

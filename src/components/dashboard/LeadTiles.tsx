@@ -2,15 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { LeadCategory, LeadCounts } from "../../api/generated";
+import type { LeadCounts } from "../../api/generated";
 import type { LeadFilters } from "../../api/pagedApi";
 import { formatNumber } from "../../utils/formatValues";
+import { LEAD_CATEGORIES } from "../../utils/leads/leadOptions";
 import { SectionHeader } from "../common/SectionHeader";
 import { StatTile } from "../common/StatTile";
 import { WrapRow } from "../common/WrapRow";
 import { CATEGORY_APPEARANCE } from "../leads/leadAppearance";
-
-const CATEGORIES = Object.keys(CATEGORY_APPEARANCE) as LeadCategory[];
 
 export function LeadTiles({ counts }: { counts: LeadCounts }): ReactElement {
   const { t } = useTranslation();
@@ -43,7 +42,7 @@ export function LeadTiles({ counts }: { counts: LeadCounts }): ReactElement {
         />
       </WrapRow>
       <WrapRow columnCount={3}>
-        {CATEGORIES.map((category) => (
+        {LEAD_CATEGORIES.map((category) => (
           <StatTile
             key={category}
             {...CATEGORY_APPEARANCE[category]}

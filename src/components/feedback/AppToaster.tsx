@@ -13,6 +13,8 @@ export function AppToaster(): ReactElement {
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   return (
     <Toaster
+      // On iOS the overlay is modal, so VoiceOver could not leave a toast.
+      fullWindowOverlay={false}
       offset={Math.max(insets.bottom, keyboardHeight) + ACTION_BAR_CLEARANCE}
       position="bottom-center"
       theme="dark"

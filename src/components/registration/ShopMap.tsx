@@ -32,7 +32,7 @@ export function ShopMap({ location, height, onPinChange }: Props): ReactElement 
         accuracyCircle={getAccuracyCircle(location)}
         onPinChange={onPinChange}
       />
-      <View aria-live="polite" style={styles.badges}>
+      <View aria-live="polite" collapsable={false} style={styles.badges}>
         {accuracyM !== null && (
           <Badge
             label={t("location.accuracy", { meters: Math.floor(accuracyM) })}

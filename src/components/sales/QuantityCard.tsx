@@ -54,7 +54,7 @@ export function QuantityCard({ form: { control } }: { form: SaleFormApi }): Reac
             onPress={() => setQuantity(quantity - 1)}
           />
           <AppText
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             aria-label={t("sale.tyreCount", { count: quantity })}
             variant="headline"
             isCentered

@@ -23,7 +23,7 @@ export function SyncBanner(): ReactElement | null {
   const content = (
     <>
       <Icon name={ICONS[summary.kind]} size={20} color={colors.onPrimary} />
-      <View aria-live="polite" style={styles.text}>
+      <View aria-live="polite" collapsable={false} style={styles.text}>
         <AppText variant="label" color={colors.onPrimary}>
           {summary.message}
         </AppText>

@@ -6,11 +6,11 @@ import { StyleSheet, View } from "react-native";
 import type { TeamExpert } from "../../api/generated";
 import { spacing } from "../../constants/theme";
 import { formatNumber, formatPercent } from "../../utils/formatValues";
-import { AppText } from "../common/AppText";
 import { Avatar } from "../common/Avatar";
 import { Badge } from "../common/Badge";
 import { Card } from "../common/Card";
 import { ListRow } from "../common/ListRow";
+import { Metric } from "../common/Metric";
 import { ProgressBar } from "../common/ProgressBar";
 
 interface Props {
@@ -44,15 +44,6 @@ export const ExpertCard = memo(function ExpertCard({ expert, month }: Props): Re
   );
 });
 
-function Metric({ value, label }: { value: string; label: string }): ReactElement {
-  return (
-    <View style={styles.metric}>
-      <AppText variant="heading">{value}</AppText>
-      <AppText variant="small">{label}</AppText>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: spacing.xs },
   metrics: {
@@ -61,5 +52,4 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     marginBottom: spacing.sm,
   },
-  metric: { flexGrow: 1 },
 });

@@ -9,6 +9,7 @@ import { Button } from "../../components/common/Button";
 import { Screen } from "../../components/common/Screen";
 import { ScreenScrollView } from "../../components/common/ScreenScrollView";
 import { EmptyState } from "../../components/feedback/EmptyState";
+import { ListCell } from "../../components/feedback/ListCell";
 import { Notice } from "../../components/feedback/Notice";
 import { OutboxEntryCard } from "../../components/sync/OutboxEntryCard";
 import { spacing } from "../../constants/theme";
@@ -55,6 +56,7 @@ export function OutboxScreen({ navigation }: RootScreenProps<"Outbox">): ReactEl
   return (
     <Screen title={t("outbox.waiting")} hasBanner={false}>
       <FlashList
+        CellRendererComponent={ListCell}
         // Entries that need the user come first; the rest stay in the order of sending.
         data={[...entries.filter(({ error }) => error), ...entries.filter(({ error }) => !error)]}
         keyExtractor={({ id }) => id}

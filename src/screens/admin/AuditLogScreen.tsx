@@ -7,7 +7,7 @@ import { Screen } from "../../components/common/Screen";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { PagedListView } from "../../components/feedback/PagedListView";
 import { RowCardSkeleton } from "../../components/feedback/RowCardSkeleton";
-import { useOnlineList } from "../../hooks/admin/useOnlineList";
+import { useOnlineList } from "../../hooks/useOnlineList";
 import { usePagedList } from "../../hooks/sync/usePagedList";
 import type { RootScreenProps } from "../../navigation/types";
 

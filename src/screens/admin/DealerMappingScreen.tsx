@@ -11,8 +11,8 @@ import { NoMatchesState } from "../../components/feedback/NoMatchesState";
 import { Notice } from "../../components/feedback/Notice";
 import { PagedListView } from "../../components/feedback/PagedListView";
 import { RowCardSkeleton } from "../../components/feedback/RowCardSkeleton";
-import { useOnlineList } from "../../hooks/admin/useOnlineList";
-import { useSearch } from "../../hooks/admin/useSearch";
+import { useOnlineList } from "../../hooks/useOnlineList";
+import { useSearch } from "../../hooks/useSearch";
 import { usePagedList } from "../../hooks/sync/usePagedList";
 
 export function DealerMappingScreen(): ReactElement {

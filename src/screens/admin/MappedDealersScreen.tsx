@@ -14,7 +14,7 @@ import { EmptyState } from "../../components/feedback/EmptyState";
 import { PagedListView } from "../../components/feedback/PagedListView";
 import { RowCardSkeleton } from "../../components/feedback/RowCardSkeleton";
 import { useMapDealer } from "../../hooks/admin/useMapDealer";
-import { useOnlineList } from "../../hooks/admin/useOnlineList";
+import { useOnlineList } from "../../hooks/useOnlineList";
 import { usePagedList } from "../../hooks/sync/usePagedList";
 import { useSheet } from "../../hooks/useSheet";
 import { useShowSuccess } from "../../hooks/useShowSuccess";

@@ -15,8 +15,8 @@ import { SearchBar } from "../../components/common/SearchBar";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { NoMatchesState } from "../../components/feedback/NoMatchesState";
 import { PagedListView } from "../../components/feedback/PagedListView";
-import { useOnlineList } from "../../hooks/admin/useOnlineList";
-import { useSearch } from "../../hooks/admin/useSearch";
+import { useOnlineList } from "../../hooks/useOnlineList";
+import { useSearch } from "../../hooks/useSearch";
 import { usePagedList } from "../../hooks/sync/usePagedList";
 
 const LISTED_STATUSES: UserStatus[] = ["pending", "rejected"];

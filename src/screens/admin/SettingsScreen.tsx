@@ -17,8 +17,8 @@ import { Notice } from "../../components/feedback/Notice";
 import { PagedListView } from "../../components/feedback/PagedListView";
 import { RowCardSkeleton } from "../../components/feedback/RowCardSkeleton";
 import { spacing } from "../../constants/theme";
-import { useOnlineList } from "../../hooks/admin/useOnlineList";
-import { useSearch } from "../../hooks/admin/useSearch";
+import { useOnlineList } from "../../hooks/useOnlineList";
+import { useSearch } from "../../hooks/useSearch";
 import { usePagedList } from "../../hooks/sync/usePagedList";
 
 export function SettingsScreen(): ReactElement {

@@ -14,8 +14,8 @@ import { NoMatchesState } from "../../components/feedback/NoMatchesState";
 import { PagedListView } from "../../components/feedback/PagedListView";
 import { RowCardSkeleton } from "../../components/feedback/RowCardSkeleton";
 import { colors, radii, spacing } from "../../constants/theme";
-import { useOnlineList } from "../../hooks/admin/useOnlineList";
-import { useSearch } from "../../hooks/admin/useSearch";
+import { useOnlineList } from "../../hooks/useOnlineList";
+import { useSearch } from "../../hooks/useSearch";
 import { usePagedList } from "../../hooks/sync/usePagedList";
 
 export function UsersScreen(): ReactElement {

@@ -27,9 +27,7 @@ export function LeadDetailScreen({ route }: RootScreenProps<"LeadDetail">): Reac
   const { t } = useTranslation();
   const resource = useLeadDetail(leadId);
   return (
-    // A notification can change `leadId` in place; the key closes the previous lead's sheets.
     <Screen
-      key={leadId}
       title={t("leadDetail.title")}
       headerEnd={resource.data && <LeadMenu lead={resource.data} />}
     >

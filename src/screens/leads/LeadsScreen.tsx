@@ -15,7 +15,7 @@ import { colors } from "../../constants/theme";
 import { useAccount } from "../../hooks/sync/useAccount";
 import { useDashboard } from "../../hooks/sync/useDashboard";
 import { useLeadList } from "../../hooks/sync/useLeadList";
-import { useDebouncedValue } from "../../hooks/useDebouncedValue";
+import { useSearch } from "../../hooks/useSearch";
 import { useSheet } from "../../hooks/useSheet";
 import type { LeadParamList } from "../../navigation/routes/leadRoutes";
 import { clearFilters, hasNarrowingFilter } from "../../utils/leads/leadFilters";
@@ -28,23 +28,21 @@ export function LeadsScreen(): ReactElement {
   const { params } = useRoute<RouteProp<Partial<LeadParamList>, "Leads">>();
   const { role } = useAccount();
   const [filters, setFilters] = useState(params?.filters ?? DEFAULT_FILTERS);
-  const [searchText, setSearchText] = useState("");
   const [filterSheet, openFilterSheet] = useSheet();
-  const search = useDebouncedValue(searchText.trim());
-  const list = useLeadList({ ...filters, search: search || undefined });
+  const search = useSearch();
+  const list = useLeadList({ ...filters, search: search.query });
   const hasClosedLeads = Boolean(useDashboard().data?.leads.closed);
-  const isNarrowed = searchText !== "" || search !== "" || hasNarrowingFilter(filters);
+  const isNarrowed = search.query !== undefined || hasNarrowingFilter(filters);
 
   function clearSearchAndFilters(): void {
-    setSearchText("");
+    search.clearText();
     setFilters(clearFilters);
   }
 
   const header = (
     <>
       <SearchBar
-        value={searchText}
-        onChangeText={setSearchText}
+        {...search.inputProps}
         placeholder={t("leadList.search")}
         end={
           <IconButton

@@ -14,27 +14,24 @@ import { ExpertCardSkeleton } from "../../components/team/ExpertCardSkeleton";
 import { ExpertSortChip } from "../../components/team/ExpertSortChip";
 import { MonthChip } from "../../components/team/MonthChip";
 import { usePagedList } from "../../hooks/sync/usePagedList";
-import { useDebouncedValue } from "../../hooks/useDebouncedValue";
+import { useSearch } from "../../hooks/useSearch";
 import { getMonth, getToday } from "../../utils/dates";
 
 export function ExpertsScreen(): ReactElement {
   const { t } = useTranslation();
   const [month, setMonth] = useState(() => getMonth(getToday()));
   const [sort, setSort] = useState<TeamExpertSort>("points");
-  const [searchText, setSearchText] = useState("");
-  const search = useDebouncedValue(searchText.trim());
-  const experts = usePagedList(useTeamExpertPagesInfiniteQuery({ month, sort, search }));
+  const search = useSearch();
+  const experts = usePagedList(
+    useTeamExpertPagesInfiniteQuery({ month, sort, search: search.query }),
+  );
   return (
     <Screen title={t("tabs.experts")}>
       <PagedListView
         list={experts}
         header={
           <>
-            <SearchBar
-              value={searchText}
-              onChangeText={setSearchText}
-              placeholder={t("team.searchPlaceholder")}
-            />
+            <SearchBar {...search.inputProps} placeholder={t("team.searchPlaceholder")} />
             <ChipRow>
               <MonthChip month={month} onChange={setMonth} />
               <ExpertSortChip sort={sort} onChange={setSort} />
@@ -44,8 +41,8 @@ export function ExpertsScreen(): ReactElement {
         renderItem={({ item }) => <ExpertCard expert={item} month={month} />}
         skeleton={<ExpertCardSkeleton />}
         emptyState={
-          search ? (
-            <NoMatchesState onClear={() => setSearchText("")} />
+          search.query ? (
+            <NoMatchesState onClear={search.clearText} />
           ) : (
             <EmptyState
               icon="people-outline"

@@ -6,6 +6,7 @@ import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from "../../constants/limits";
 import type { LeadInput } from "../../sync/outboxEntry";
 import type { Attachment } from "../../types/attachment";
 import {
+  createNonNullSchema,
   createOptionalParsedSchema,
   createOptionalTextSchema,
   createParsedSchema,
@@ -17,26 +18,22 @@ import { parseRegistrationNumber, parseTreadMm } from "../inputParsers";
 import { getTyreLayout } from "./tyreLayouts";
 
 /** The input is null until the user chooses a value. */
-function createChoiceSchema<Value>(getMessage: () => string): z.ZodType<Value, Value | null> {
-  return z.custom<Value>((value) => value !== null, { error: getMessage });
-}
-
 const tyreSchema = z.object({
   position: z.string(),
-  condition: createChoiceSchema<TyreCondition>(() => t("errors.invalid_tyre_positions")),
+  condition: createNonNullSchema<TyreCondition>(() => t("errors.invalid_tyre_positions")),
   treadMm: createOptionalParsedSchema(parseTreadMm, () => t("tyres.treadInvalid")),
 });
 
 export const leadSchema = z.object({
   customerName: createRequiredTextSchema(MAX_NAME_LENGTH, () => t("leadForm.nameRequired")),
   customerPhone: phoneSchema,
-  vehicleType: createChoiceSchema<VehicleType>(() => t("leadForm.vehicleRequired")),
+  vehicleType: createNonNullSchema<VehicleType>(() => t("leadForm.vehicleRequired")),
   regNumber: createParsedSchema(parseRegistrationNumber, () => t("errors.invalid_reg_number")),
   makeModel: createOptionalTextSchema(MAX_NAME_LENGTH),
-  vehiclePhoto: createChoiceSchema<Attachment>(() => t("leadForm.photoRequired")),
+  vehiclePhoto: createNonNullSchema<Attachment>(() => t("leadForm.photoRequired")),
   tyreConditions: z.array(tyreSchema),
   tyreSize: createOptionalTextSchema(MAX_NAME_LENGTH),
-  category: createChoiceSchema<LeadInput["category"]>(() => t("leadForm.interestRequired")),
+  category: createNonNullSchema<LeadInput["category"]>(() => t("leadForm.interestRequired")),
   notes: createOptionalTextSchema(MAX_NOTE_LENGTH),
 });
 

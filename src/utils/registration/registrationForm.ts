@@ -6,6 +6,7 @@ import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from "../../constants/limits";
 import type { Attachment } from "../../types/attachment";
 import { toServerAttachment } from "../attachments";
 import {
+  createNonNullSchema,
   createOptionalParsedSchema,
   createParsedSchema,
   createRequiredTextSchema,
@@ -13,10 +14,6 @@ import {
 import { formatNationalPhone } from "../formatValues";
 import { parsePhone, parsePincode } from "../inputParsers";
 import type { ShopLocation } from "./shopLocation";
-
-function createNonNullSchema<Value>(getMessage: () => string): z.ZodType<Value, Value | null> {
-  return z.custom<Value>((value) => value !== null, { error: getMessage });
-}
 
 export const registrationSchema = z.object({
   shopName: createRequiredTextSchema(MAX_NAME_LENGTH),

@@ -5,7 +5,7 @@ import { MAX_NAME_LENGTH } from "../../constants/limits";
 import type { SaleInput } from "../../sync/outboxEntry";
 import type { Attachment } from "../../types/attachment";
 import { getToday } from "../dates";
-import { createParsedSchema, createRequiredTextSchema } from "../fieldSchemas";
+import { createNonNullSchema, createParsedSchema, createRequiredTextSchema } from "../fieldSchemas";
 import { parseAmount, parseSerial } from "../inputParsers";
 import type { SaleFormValues, TyreValues } from "./saleFormValues";
 
@@ -60,9 +60,7 @@ export function createSaleSchema(
       amount: createParsedSchema(parseAmount, () => t("errors.invalid_amount")).pipe(
         z.number().max(MAX_AMOUNT, { error: () => t("errors.out_of_range") }),
       ),
-      invoiceFile: z.custom<Attachment>((file) => file !== null, {
-        error: () => t("saleForm.invoiceFileRequired"),
-      }),
+      invoiceFile: createNonNullSchema<Attachment>(() => t("saleForm.invoiceFileRequired")),
     }),
   );
 }

@@ -1,8 +1,8 @@
 import { useState } from "react";
 
-import { useDebouncedValue } from "../useDebouncedValue";
+import { useDebouncedValue } from "./useDebouncedValue";
 
-export interface Search {
+interface Search {
   inputProps: { value: string; onChangeText: (text: string) => void };
   /** The debounced `search` request parameter; undefined for blank text. */
   query: string | undefined;
