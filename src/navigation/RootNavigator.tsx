@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ComponentType, ReactElement } from "react";
 
 import { useDirection } from "../components/common/Direction";
 import { ScreenSlotsContext } from "../components/common/Screen";
+import { SheetHost } from "../components/common/SheetHost";
 import { SyncBanner } from "../components/sync/SyncBanner";
 import { colors } from "../constants/theme";
 import { useAppSelector } from "../store/hooks";
@@ -32,7 +32,7 @@ export function RootNavigator(): ReactElement {
       documentTitle={{ enabled: false }}
       theme={THEME}
     >
-      <BottomSheetModalProvider>
+      <SheetHost>
         <ScreenSlotsContext value={screens.Tabs ? ACTIVE_USER_SLOTS : EMPTY_SLOTS}>
           <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
             <Stack.Group navigationKey={routeGroup}>
@@ -42,7 +42,7 @@ export function RootNavigator(): ReactElement {
             </Stack.Group>
           </Stack.Navigator>
         </ScreenSlotsContext>
-      </BottomSheetModalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

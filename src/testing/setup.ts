@@ -14,7 +14,7 @@ jest.mock(
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
-jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/mock"));
+jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("./bottomSheetMock").bottomSheetMock);
 // FlashList measures native views; FlatList takes the same props and renders without them.
 jest.mock("@shopify/flash-list", () => ({
   FlashList: jest.requireActual("react-native").FlatList,

@@ -1,5 +1,5 @@
 import { BottomSheetModal } from "@gorhom/bottom-sheet";
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, isHiddenFromAccessibility, screen } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 
 import { pressControl } from "../../testing/actions";
@@ -24,10 +24,20 @@ it("closes on the hardware back button and keeps its screen", () => {
   expect(screen.getByText(SCREEN_TEXT)).toBeOnTheScreen();
 });
 
+it("hides its screen from screen readers", () => {
+  expect(isHiddenFromAccessibility(screen.getByText(SCREEN_TEXT, { hidden: true }))).toBe(true);
+});
+
+it("closes on VoiceOver's escape gesture", () => {
+  fireEvent(screen.getByLabelText(SHEET_TITLE), "accessibilityEscape");
+
+  expect(screen.queryByText(SHEET_TITLE)).toBeNull();
+});
+
 it("does not cover a screen that opens above its own", async () => {
   await openScreen("Privacy");
 
-  expect(screen.queryByText(SHEET_TITLE, { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByText(SHEET_TITLE, { hidden: true })).toBeNull();
 });
 
 it("reappears with its screen", async () => {

@@ -15,13 +15,14 @@ import {
   useState,
 } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, radii, spacing } from "../../constants/theme";
 import { useHardwareBack } from "../../hooks/useHardwareBack";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
+import { useHideScreens } from "./SheetHost";
 
 export const InSheetContext = createContext(false);
 
@@ -65,6 +66,8 @@ function OpenSheet({
   const paddingBottom = insets.bottom + spacing.lg;
 
   useHardwareBack(onClose);
+  useHideScreens();
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   useEffect(() => {
     const modal = modalRef.current;
     Keyboard.dismiss();
@@ -98,7 +101,14 @@ function OpenSheet({
       topInset={insets.top + spacing.xl}
     >
       <InSheetContext value>
-        <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          collapsable={false}
+          style={styles.dialog}
+        >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View
               style={[styles.content, { paddingBottom: footer ? footerHeight : paddingBottom }]}
