@@ -18,6 +18,8 @@ export const ScreenSlotsContext = createContext<ScreenSlots>({});
 export interface ScreenProps {
   /** The header is omitted when there is no title and no previous screen. */
   title?: string | ReactElement;
+  /** Short status text in the header. */
+  caption?: string;
   headerEnd?: ReactNode;
   /** Replaces the default action of the back button, and shows it on a first screen too. */
   onBack?: () => void;
@@ -29,6 +31,7 @@ export interface ScreenProps {
 /** The frame of every screen: top safe area, header and banner. */
 export function Screen({
   title,
+  caption,
   headerEnd,
   onBack,
   hasBanner = true,
@@ -46,7 +49,7 @@ export function Screen({
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       {(title !== undefined || goBack) && (
-        <ScreenHeader title={title} onBack={goBack}>
+        <ScreenHeader title={title} caption={caption} onBack={goBack}>
           {headerEnd}
           {headerActions}
         </ScreenHeader>
