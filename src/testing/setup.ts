@@ -15,9 +15,12 @@ jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
 jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("./bottomSheetMock").bottomSheetMock);
-// FlashList measures native views; FlatList takes the same props and renders without them.
-jest.mock("@shopify/flash-list", () => ({
-  FlashList: jest.requireActual("react-native").FlatList,
+// FlashList measures native views.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  measureParentSize: () => ({ x: 0, y: 0, width: 360, height: 780 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 360, height: 0 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 360, height: 100 }),
 }));
 
 setUpTests();

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import { Fragment, type ReactElement, type ReactNode } from "react";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { Fragment, type ReactElement, type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl, StyleSheet, View } from "react-native";
 
@@ -11,12 +11,11 @@ import type { PagedList } from "../../types/resource";
 import { getErrorMessage } from "../../utils/errorMessages";
 import { ErrorState } from "./ErrorState";
 import { ListCell } from "./ListCell";
+import { ListTopAnchor } from "./ListTopAnchor";
 import { Notice } from "./Notice";
 import { SkeletonGroup } from "./Skeleton";
 
 const SKELETON_ROW_COUNT = 4;
-/** Within this distance of the top a new first row scrolls into view; below it nothing moves. */
-const VISIBLE_POSITION = { autoscrollToTopThreshold: 24 };
 
 interface Props<Item> extends Pick<FlashListProps<Item>, "renderItem" | "getItemType"> {
   list: PagedList<Item>;
@@ -47,6 +46,7 @@ export function PagedListView<Item extends { id: string }>({
   ...listProps
 }: Props<Item>): ReactElement {
   const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<Item>>(null);
   const isOnline = useIsOnline();
   const paddingBottom = useContentBottomPadding();
   const refreshControl = useRefreshControl(list.refetch);
@@ -78,24 +78,27 @@ export function PagedListView<Item extends { id: string }>({
   }
 
   return (
-    <FlashList
-      {...listProps}
-      data={list.data ?? []}
-      keyExtractor={getItemId}
-      contentContainerStyle={{ ...styles.content, paddingBottom }}
-      CellRendererComponent={ListCell}
-      ItemSeparatorComponent={hasRowGap ? RowGap : null}
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-      ListEmptyComponent={renderPlaceholder()}
-      ListFooterComponent={renderFooter()}
-      ListFooterComponentStyle={styles.footer}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={VISIBLE_POSITION}
-      onEndReached={list.fetchNextPage}
-      onEndReachedThreshold={1}
-      refreshControl={<RefreshControl {...refreshControl} />}
-    />
+    <>
+      <ListTopAnchor listRef={listRef} data={list.data} />
+      <FlashList
+        {...listProps}
+        ref={listRef}
+        data={list.data ?? []}
+        keyExtractor={getItemId}
+        contentContainerStyle={{ ...styles.content, paddingBottom }}
+        CellRendererComponent={ListCell}
+        ItemSeparatorComponent={hasRowGap ? RowGap : null}
+        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListEmptyComponent={renderPlaceholder()}
+        ListFooterComponent={renderFooter()}
+        ListFooterComponentStyle={styles.footer}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        onEndReached={list.fetchNextPage}
+        onEndReachedThreshold={1}
+        refreshControl={<RefreshControl {...refreshControl} />}
+      />
+    </>
   );
 }
 
