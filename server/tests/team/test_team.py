@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.api import assert_error, list_all_items, read_json
+from tyresetu.core.pagination import encode_cursor
 
 
 @pytest.fixture
@@ -37,6 +38,12 @@ async def list_names(client, **params):
 )
 async def test_experts_are_sorted_across_pages(client, sort, expected):
     assert await list_names(client, sort=sort, limit=1) == expected
+
+
+async def test_cursor_with_an_extreme_exponent_is_normalized(client, team):
+    cursor = encode_cursor(["0e-999999", "a", team.expert.id])
+
+    assert await list_names(client, sort="conversion", cursor=cursor) == [team.expert.name]
 
 
 async def test_experts_are_searched_by_name(client, team, factory):

@@ -24,7 +24,9 @@ CURSOR_VALUE_TYPES: dict[type, Any] = {
     datetime: AwareDatetime,
     str: Annotated[str, AfterValidator(check_storable_text)],
     int: Annotated[int, Field(ge=-(2**31), lt=2**31)],
-    Decimal: Annotated[Decimal, Field(max_digits=50)],
+    Decimal: Annotated[
+        Decimal, Field(max_digits=50), AfterValidator(lambda value: value.normalize())
+    ],
 }
 
 

@@ -46,7 +46,7 @@ def build_summary_fields(user: User, row: RowMapping) -> dict[str, Any]:
         **row,
         "tyre_condition_counts": {condition: counts[condition] for condition in TyreCondition},
         "vehicle_photo_url": build_media_url(row["vehicle_photo_id"]),
-        "allowed_actions": list_allowed_actions(user, row["status"]),
+        "allowed_actions": list_allowed_actions(user, row["status"], row["expert_id"]),
     }
 
 

@@ -13,7 +13,9 @@ def is_reviewer(user: User, recorded_by_id: UUID) -> bool:
 
 
 def list_sale_actions(user: User, sale: SaleSummary, lead_status: LeadStatus) -> list[SaleAction]:
-    lead_actions = list_allowed_actions(user, lead_status) if sale.is_lead_visible else []
+    lead_actions = (
+        list_allowed_actions(user, lead_status, sale.expert_id) if sale.is_lead_visible else []
+    )
     match sale.status:
         case SaleStatus.PENDING if is_reviewer(user, sale.recorded_by_id):
             return [SaleAction.REVIEW]
