@@ -114,11 +114,18 @@ async def test_won_lead_cannot_be_reopened(leader_client, team, factory):
     assert_error(await leader_client.post(f"/leads/{lead.id}/reopening"), 409, "lead_not_lost")
 
 
-async def test_promoted_expert_cannot_reopen_their_own_lead(expert_client, team, factory):
-    lead = await factory.create_lead(team.expert, status="lost")
-    await factory.update_record(team.expert, role="team_leader", team_leader_id=team.expert.id)
+class TestOwnLostLeadOfAPromotedExpert:
+    @pytest.fixture
+    async def lead(self, team, factory):
+        lead = await factory.create_lead(team.expert, status="lost")
+        await factory.update_record(team.expert, role="team_leader", team_leader_id=team.expert.id)
+        return lead
 
-    assert_error(await expert_client.post(f"/leads/{lead.id}/reopening"), 403, "forbidden")
+    async def test_offers_no_action(self, expert_client, lead):
+        assert (await get_lead(expert_client, lead.id))["allowedActions"] == []
+
+    async def test_cannot_be_reopened(self, expert_client, lead):
+        assert_error(await expert_client.post(f"/leads/{lead.id}/reopening"), 403, "forbidden")
 
 
 class TestReopening:

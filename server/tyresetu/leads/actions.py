@@ -47,15 +47,13 @@ def is_action_offered(action: LeadAction, status: LeadStatus) -> bool:
     return status not in CLOSED_LEAD_STATUSES
 
 
-def is_action_permitted(action: LeadAction, user: User, expert_id: UUID | None) -> bool:
+def is_action_permitted(action: LeadAction, user: User, expert_id: UUID) -> bool:
     # A promoted expert would go on to review a sale that credits their own points.
     reopens_own_lead = action == LeadAction.REOPEN and user.id == expert_id
     return user.role in ROLES_BY_ACTION[action] and not reopens_own_lead
 
 
-def list_allowed_actions(
-    user: User, status: LeadStatus, expert_id: UUID | None = None
-) -> list[LeadAction]:
+def list_allowed_actions(user: User, status: LeadStatus, expert_id: UUID) -> list[LeadAction]:
     return [
         action
         for action in ROLES_BY_ACTION
