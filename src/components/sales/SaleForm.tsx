@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
+import { StackActions } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -10,13 +10,13 @@ import { useSaleForm } from "../../hooks/sales/useSaleForm";
 import { useIsDuplicateSerial } from "../../hooks/sales/useSerialCheck";
 import { useDraft } from "../../hooks/sync/useDraft";
 import { useSaveSale } from "../../hooks/sync/useSaveRecord";
+import { useLeaveAfterSave } from "../../hooks/useLeaveAfterSave";
 import { useShowSuccess } from "../../hooks/useShowSuccess";
 import type { LeadReference } from "../../sync/outboxEntry";
 import { showErrorToast } from "../../utils/errorMessages";
 import type { SaleFormValues } from "../../utils/sales/saleFormValues";
 import { AppText } from "../common/AppText";
 import { Button } from "../common/Button";
-import { HeaderCaption } from "../common/HeaderCaption";
 import { NumberPlate } from "../common/NumberPlate";
 import { Notice } from "../feedback/Notice";
 import { DiscardGuard } from "../forms/DiscardGuard";
@@ -45,7 +45,7 @@ export function SaleForm({
   rejectReason,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const leaveAfterSave = useLeaveAfterSave();
   const showSuccess = useShowSuccess();
   const saveSale = useSaveSale(entry?.id);
   const draft = useDraft<SaleFormValues>(entry ? null : `sale:${replacesSaleId ?? lead.id}`);
@@ -68,7 +68,7 @@ export function SaleForm({
       draft.clearDraft();
       showSuccess(t("saleForm.saved"));
       // Replaces the previous attempt's detail screen if it is in the stack, and else this form.
-      navigation.dispatch(StackActions.popTo("SaleDetail", { saleId }));
+      leaveAfterSave(StackActions.popTo("SaleDetail", { saleId }));
     } catch (error) {
       showErrorToast(error);
     }
@@ -78,7 +78,7 @@ export function SaleForm({
     <FormScreen
       form={form}
       title={t("saleForm.title")}
-      headerEnd={draft.isSaved && <HeaderCaption>{t("common.draftSaved")}</HeaderCaption>}
+      caption={draft.isSaved ? t("common.draftSaved") : undefined}
       actions={
         <Button
           label={

@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -18,6 +17,7 @@ import {
   toTerritoryFormValues,
 } from "../../utils/admin/territoryForm";
 import { showFormError } from "../../utils/errorMessages";
+import { useLeaveAfterSave } from "../useLeaveAfterSave";
 import { useShowSuccess } from "../useShowSuccess";
 
 interface TerritoryForm {
@@ -28,7 +28,7 @@ interface TerritoryForm {
 /** Edits `territory`, or creates one when it is undefined. */
 export function useTerritoryForm(territory?: TerritoryDetail): TerritoryForm {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const leaveAfterSave = useLeaveAfterSave();
   const showSuccess = useShowSuccess();
   const [createTerritory] = useCreateTerritoryMutation();
   const [updateTerritory] = useUpdateTerritoryMutation();
@@ -49,7 +49,7 @@ export function useTerritoryForm(territory?: TerritoryDetail): TerritoryForm {
     const { error } = await request;
     if (error) return showFormError(form, error, getRecordFieldName);
     showSuccess(t("common.saved"));
-    navigation.goBack();
+    leaveAfterSave();
   }
 
   return { form, submitForm: form.handleSubmit(saveTerritory) };

@@ -1,5 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { type UserChanges, type UserDetail, useUpdateUserMutation } from "../../api/generated";
@@ -8,6 +7,7 @@ import { getRecordFieldName } from "../../utils/admin/namedRecord";
 import { describeConsequences } from "../../utils/admin/userConsequences";
 import { toUserFormValues, toUserInput } from "../../utils/admin/userForm";
 import { showFormError } from "../../utils/errorMessages";
+import { useLeaveAfterSave } from "../useLeaveAfterSave";
 import { useShowSuccess } from "../useShowSuccess";
 import { type UserForm, useUserForm } from "./useUserForm";
 
@@ -19,28 +19,23 @@ interface UserEditor {
   closeConfirmation: () => void;
   /** Shows a server error on its field, or as a toast. Never rejects. */
   saveChanges: (changes: UserChanges) => Promise<void>;
-  isSaved: boolean;
 }
 
 export function useUserEditor(user: UserDetail): UserEditor {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const leaveAfterSave = useLeaveAfterSave();
   const showSuccess = useShowSuccess();
   // Live updates change `user`; comparing with it would undo another admin's edit.
   const [originalUser] = useState(user);
   const form = useUserForm(toUserFormValues(originalUser), user.status);
   const [unconfirmedChanges, setUnconfirmedChanges] = useState<UserChanges | null>(null);
-  const [updateUser, { isSuccess: isSaved }] = useUpdateUserMutation();
-
-  // An effect, so that the screen has unmounted its DiscardGuard first.
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+  const [updateUser] = useUpdateUserMutation();
 
   async function saveChanges(userChanges: UserChanges): Promise<void> {
     try {
       await updateUser({ userId: user.id, userChanges }).unwrap();
       showSuccess(t("common.saved"));
+      leaveAfterSave();
     } catch (error) {
       showFormError(form, error, getRecordFieldName);
     }
@@ -60,6 +55,5 @@ export function useUserEditor(user: UserDetail): UserEditor {
     unconfirmedChanges,
     closeConfirmation: () => setUnconfirmedChanges(null),
     saveChanges,
-    isSaved,
   };
 }

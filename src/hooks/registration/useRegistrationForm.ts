@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -25,6 +24,7 @@ import {
 } from "../../utils/registration/registrationForm";
 import { useDraft } from "../sync/useDraft";
 import { useLanguageCode } from "../useLanguageCode";
+import { useLeaveAfterSave } from "../useLeaveAfterSave";
 import { useShowSuccess } from "../useShowSuccess";
 
 /** Upload errors that a new photo resolves. They name no field of the registration. */
@@ -44,7 +44,7 @@ interface RegistrationForm {
 export function useRegistrationForm(): RegistrationForm {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const leaveAfterSave = useLeaveAfterSave();
   const showSuccess = useShowSuccess();
   const languageCode = useLanguageCode();
   const account = useAppSelector(selectAccount);
@@ -75,7 +75,7 @@ export function useRegistrationForm(): RegistrationForm {
   async function sendRegistration(registrationInput: RegistrationInput): Promise<void> {
     if (isResubmission) {
       dispatch(accountReceived(await resubmitRegistration({ registrationInput }).unwrap()));
-      navigation.goBack();
+      leaveAfterSave();
     } else {
       await dispatch(completeSignIn(await submitRegistration({ registrationInput }).unwrap()));
     }

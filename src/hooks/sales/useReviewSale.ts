@@ -2,12 +2,14 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { type SaleReviewInput, useReviewSaleMutation } from "../../api/generated";
+import { useLeaveAfterSave } from "../useLeaveAfterSave";
 import { useShowSuccess } from "../useShowSuccess";
 
 /** Returns a function that sends a decision, then opens the next pending sale or goes back. */
 export function useReviewSale(saleId: string): (input: SaleReviewInput) => Promise<void> {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const leaveAfterSave = useLeaveAfterSave();
   const showSuccess = useShowSuccess();
   const [reviewSale] = useReviewSaleMutation();
   return async (saleReviewInput) => {
@@ -15,7 +17,7 @@ export function useReviewSale(saleId: string): (input: SaleReviewInput) => Promi
     showSuccess(t(status === "approved" ? "saleReview.approved" : "saleReview.rejected"));
     if (!navigation.isFocused()) return;
     const nextSaleId = reviewQueue?.nextSaleId;
-    if (nextSaleId) navigation.dispatch(StackActions.replace("SaleDetail", { saleId: nextSaleId }));
-    else navigation.goBack();
+    if (nextSaleId) leaveAfterSave(StackActions.replace("SaleDetail", { saleId: nextSaleId }));
+    else leaveAfterSave();
   };
 }

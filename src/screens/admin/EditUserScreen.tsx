@@ -64,7 +64,7 @@ function EditUserForm({ user }: { user: UserDetail }): ReactElement {
           onClose={editor.closeConfirmation}
         />
       )}
-      {!editor.isSaved && <DiscardGuard form={editor.form} />}
+      <DiscardGuard form={editor.form} />
     </FormScreen>
   );
 }

@@ -8,14 +8,16 @@ import { ConnectionNotice } from "../../components/feedback/ConnectionNotice";
 import { DiscardGuard } from "../../components/forms/DiscardGuard";
 import { FormScreen } from "../../components/forms/FormScreen";
 import { useUserForm } from "../../hooks/admin/useUserForm";
+import { useLeaveAfterSave } from "../../hooks/useLeaveAfterSave";
 import { useShowSuccess } from "../../hooks/useShowSuccess";
 import type { RootScreenProps } from "../../navigation/types";
 import { getRecordFieldName } from "../../utils/admin/namedRecord";
 import { toUserInput, type UserFormValues } from "../../utils/admin/userForm";
 import { showFormError } from "../../utils/errorMessages";
 
-export function NewUserScreen({ navigation, route }: RootScreenProps<"NewUser">): ReactElement {
+export function NewUserScreen({ route }: RootScreenProps<"NewUser">): ReactElement {
   const { t } = useTranslation();
+  const leaveAfterSave = useLeaveAfterSave();
   const showSuccess = useShowSuccess();
   const [createUser] = useCreateUserMutation();
   const { role = "expert" } = route.params;
@@ -28,7 +30,7 @@ export function NewUserScreen({ navigation, route }: RootScreenProps<"NewUser">)
     try {
       await createUser({ userInput: toUserInput(values) }).unwrap();
       showSuccess(t("common.saved"));
-      navigation.goBack();
+      leaveAfterSave();
     } catch (error) {
       showFormError(form, error, getRecordFieldName);
     }

@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -21,6 +20,7 @@ import { FormScreen } from "../../components/forms/FormScreen";
 import { ReasonSheet } from "../../components/forms/ReasonSheet";
 import { ShopDetails, ShopDetailsSkeleton } from "../../components/registration/ShopDetails";
 import { useResource } from "../../hooks/sync/useResource";
+import { useLeaveAfterSave } from "../../hooks/useLeaveAfterSave";
 import { useSheet } from "../../hooks/useSheet";
 import { useShowSuccess } from "../../hooks/useShowSuccess";
 import type { RootScreenProps } from "../../navigation/types";
@@ -56,7 +56,7 @@ export function RegistrationReviewScreen({
 
 function ReviewForm({ registration }: RegistrationProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const leaveAfterSave = useLeaveAfterSave();
   const showSuccess = useShowSuccess();
   const [reviewRegistration] = useReviewRegistrationMutation();
   const [reasonSheet, openReasonSheet] = useSheet();
@@ -72,7 +72,7 @@ function ReviewForm({ registration }: RegistrationProps): ReactElement {
     }).unwrap();
     const isApproved = review.decision === "approve";
     showSuccess(isApproved ? t("registrationReview.approved") : t("registration.rejectedTitle"));
-    navigation.goBack();
+    leaveAfterSave();
   }
 
   const submitApproval = form.handleSubmit(({ territory, teamLeader }) =>

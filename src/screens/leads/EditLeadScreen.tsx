@@ -11,26 +11,28 @@ import { useLeadForm } from "../../hooks/leads/useLeadForm";
 import { useSaveLeadChanges } from "../../hooks/leads/useSaveLeadChanges";
 import { useIsOnline } from "../../hooks/sync/useIsOnline";
 import { useLeadDetail } from "../../hooks/sync/useLeadDetail";
+import { useLeaveAfterSave } from "../../hooks/useLeaveAfterSave";
 import { useShowSuccess } from "../../hooks/useShowSuccess";
 import type { RootScreenProps } from "../../navigation/types";
 import type { LeadRecord } from "../../sync/records";
 import { showFormError } from "../../utils/errorMessages";
 import { getLeadFieldName, toLeadFormValues } from "../../utils/leads/leadForm";
 
-export function EditLeadScreen({ navigation, route }: RootScreenProps<"EditLead">): ReactElement {
+export function EditLeadScreen({ route }: RootScreenProps<"EditLead">): ReactElement {
   const { t } = useTranslation();
   const resource = useLeadDetail(route.params.leadId);
   return (
     <FormLoader title={t("leadDetail.edit")} resource={resource}>
-      {(lead) => <EditLeadForm lead={lead} onSaved={navigation.goBack} />}
+      {(lead) => <EditLeadForm lead={lead} />}
     </FormLoader>
   );
 }
 
-function EditLeadForm({ lead, onSaved }: { lead: LeadRecord; onSaved: () => void }): ReactElement {
+function EditLeadForm({ lead }: { lead: LeadRecord }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const showSuccess = useShowSuccess();
+  const leaveAfterSave = useLeaveAfterSave();
   const saveChanges = useSaveLeadChanges(lead);
   const form = useLeadForm(toLeadFormValues(lead));
 
@@ -38,7 +40,7 @@ function EditLeadForm({ lead, onSaved }: { lead: LeadRecord; onSaved: () => void
     try {
       await saveChanges(edited);
       showSuccess(t("leadForm.saved"));
-      onSaved();
+      leaveAfterSave();
     } catch (error) {
       showFormError(form, error, getLeadFieldName);
     }

@@ -1,10 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useEffect } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useSaveFollowUp } from "../../../hooks/sync/useSaveRecord";
+import { useLeaveAfterSave } from "../../../hooks/useLeaveAfterSave";
 import { useShowSuccess } from "../../../hooks/useShowSuccess";
 import type { LeadReference, OutboxEntry } from "../../../sync/outboxEntry";
 import { showErrorToast, showFormError } from "../../../utils/errorMessages";
@@ -39,7 +39,7 @@ interface Props {
 
 export function FollowUpForm({ lead, defaultValues, failedEntry }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const leaveAfterSave = useLeaveAfterSave();
   const showSuccess = useShowSuccess();
   const saveFollowUp = useSaveFollowUp(failedEntry?.id);
   const form = useForm({ resolver: zodResolver(followUpSchema), defaultValues });
@@ -56,7 +56,7 @@ export function FollowUpForm({ lead, defaultValues, failedEntry }: Props): React
   const submitFollowUp = form.handleSubmit((input) =>
     saveFollowUp(lead, input).then(() => {
       showSuccess(t("followUp.saved"));
-      navigation.goBack();
+      leaveAfterSave();
     }, showErrorToast),
   );
 
