@@ -1,9 +1,7 @@
 import { useCallback } from "react";
-import { toast } from "sonner-native";
 
+import { showToast } from "../utils/toasts";
 import { useServices } from "./useServices";
-
-const DURATION_MS = 2000;
 
 /** Returns a function that confirms a finished action with a toast and a light haptic. */
 export function useShowSuccess(): (message: string) => void {
@@ -11,7 +9,7 @@ export function useShowSuccess(): (message: string) => void {
   return useCallback(
     (message) => {
       device.playSuccessHaptic();
-      toast.success(message, { duration: DURATION_MS });
+      showToast("success", message);
     },
     [device],
   );

@@ -12,3 +12,8 @@ export async function fillField(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime();
 }
+
+export async function takePhoto(buttonName: string) {
+  await pressControl(buttonName);
+  await pressControl("Take photo");
+}

@@ -1,6 +1,6 @@
 import { FakeApi } from "../../dev/api/FakeApi";
 import type { LeadAction, LeadDetail, Role } from "../api/generated";
-import { fillField, pressControl } from "./actions";
+import { fillField, pressControl, takePhoto } from "./actions";
 import { advanceTime, openScreen, renderApp } from "./renderApp";
 
 export const LEADER_ACTIONS: LeadAction[] = ["add_follow_up", "allot"];
@@ -32,17 +32,12 @@ export async function renderNewLead(options?: Parameters<typeof renderApp>[0]) {
   return app;
 }
 
-export async function takePhoto(buttonName = "Take vehicle photo") {
-  await pressControl(buttonName);
-  await pressControl("Take photo");
-}
-
 export async function fillLeadForm({ hasPhoto = true } = {}) {
   await fillField("Name", " Farida Khan ");
   await fillField("Mobile number", "+91 98765-00011");
   await pressControl("Car", "radio");
   await fillField("Vehicle number", "mh 14 gh 0452");
-  if (hasPhoto) await takePhoto();
+  if (hasPhoto) await takePhoto("Take vehicle photo");
   await pressControl("Worn", "radio");
   await pressControl("Mark the rest good");
   await pressControl("Hot", "radio");

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { FakeApi } from "../../dev/api/FakeApi";
 import { advanceTime, openScreen, renderApp } from "./renderApp";
-import { fillField, pressControl } from "./actions";
+import { fillField, pressControl, takePhoto } from "./actions";
 
 export async function renderSaleForm() {
   const api = new FakeApi();
@@ -25,11 +25,6 @@ export async function typeSerial(tyreNumber: number, serial: string) {
   await fillField(getSerialLabel(tyreNumber), serial);
   await advanceTime(300);
   await advanceTime();
-}
-
-export async function takePhoto(buttonName: string) {
-  await pressControl(buttonName);
-  await pressControl("Take photo");
 }
 
 export async function fillInvoice() {

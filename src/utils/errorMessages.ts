@@ -1,8 +1,8 @@
 import { t } from "i18next";
 import type { FieldPath, FieldValues, UseFormReturn } from "react-hook-form";
-import { toast } from "sonner-native";
 
 import { toApiError } from "../api/apiError";
+import { showToast } from "./toasts";
 
 /** Translates any thrown value or API error. */
 export function getErrorMessage(error: unknown): string {
@@ -13,7 +13,7 @@ export function getErrorMessage(error: unknown): string {
 }
 
 export function showErrorToast(error: unknown): void {
-  toast.error(getErrorMessage(error));
+  showToast("error", getErrorMessage(error));
 }
 
 /** Shows `error` on the field of `form` that `params.field` names, and otherwise as a toast. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 
 import { useServices } from "../../hooks/useServices";
 import { formatPhone } from "../../utils/formatValues";
+import { showToast } from "../../utils/toasts";
 import { IconButton } from "./IconButton";
 
 interface Props {
@@ -20,7 +20,7 @@ export function CallButton({ name, phone, onDialerOpen }: Props): ReactElement {
     device
       .openDialer(phone)
       .then(onDialerOpen, () =>
-        toast.error(t("common.cannotContact", { phone: formatPhone(phone) })),
+        showToast("error", t("common.cannotContact", { phone: formatPhone(phone) })),
       );
   }
 

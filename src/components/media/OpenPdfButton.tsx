@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 
 import { useAttachmentSource } from "../../hooks/media/useAttachmentSource";
 import { useServices } from "../../hooks/useServices";
 import type { Attachment } from "../../types/attachment";
+import { showToast } from "../../utils/toasts";
 import { Button } from "../common/Button";
 
 export function OpenPdfButton({ attachment }: { attachment: Attachment }): ReactElement | null {
@@ -17,7 +17,7 @@ export function OpenPdfButton({ attachment }: { attachment: Attachment }): React
       label={t("attachments.openPdf")}
       icon="open-outline"
       onPress={() =>
-        fileSharing.openPdf(source).catch(() => toast.error(t("attachments.openPdfFailed")))
+        fileSharing.openPdf(source).catch(() => showToast("error", t("attachments.openPdfFailed")))
       }
     />
   );

@@ -101,5 +101,10 @@ const styles = StyleSheet.create({
   column: { alignItems: "flex-end", flex: 1, flexDirection: "row", justifyContent: "center" },
   selected: { borderBottomColor: colors.primary, borderBottomWidth: 4, marginBottom: -4 },
   bar: { borderTopEndRadius: 3, borderTopStartRadius: 3, maxWidth: 24, width: "38%" },
-  labels: { flexDirection: "row", justifyContent: "space-between", paddingTop: 6 },
+  labels: {
+    columnGap: spacing.xs,
+    flexDirection: "row",
+    justifyContent: "space-between",
+    paddingTop: 6,
+  },
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 
 import type { Attachment } from "../../types/attachment";
+import { showToast } from "../../utils/toasts";
 import { useServices } from "../useServices";
 
 const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
@@ -16,13 +16,13 @@ export function usePickPdf(): () => Promise<Attachment | null> {
       const document = await documentPicker.pickPdf();
       if (!document) return null;
       if (document.sizeBytes > MAX_UPLOAD_BYTES) {
-        toast.error(t("errors.file_too_large"));
+        showToast("error", t("errors.file_too_large"));
         return null;
       }
       return { file: await files.persistFile(document.temporaryUri, "application/pdf"), url: null };
     } catch (error) {
       crashReporter.recordError(error);
-      toast.error(t("errors.storage_error"));
+      showToast("error", t("errors.storage_error"));
       return null;
     }
   };

@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { fillField, pressControl } from "../../testing/actions";
-import { renderLeadDetail, takePhoto } from "../../testing/leadScreens";
+import { fillField, pressControl, takePhoto } from "../../testing/actions";
+import { renderLeadDetail } from "../../testing/leadScreens";
 import { openScreen } from "../../testing/renderApp";
 
 async function renderEditLead() {

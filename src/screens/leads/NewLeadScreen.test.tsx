@@ -2,8 +2,8 @@ import { act, screen } from "@testing-library/react-native";
 
 import { buildLeadContent } from "../../../dev/api/inputFactories";
 import { saveEntry } from "../../store/outboxThunks";
-import { fillField, pressControl } from "../../testing/actions";
-import { fillLeadForm, renderNewLead, settleApp, takePhoto } from "../../testing/leadScreens";
+import { fillField, pressControl, takePhoto } from "../../testing/actions";
+import { fillLeadForm, renderNewLead, settleApp } from "../../testing/leadScreens";
 import { openScreen, renderApp } from "../../testing/renderApp";
 
 const DUPLICATE_WARNING = "This lead may already exist";

@@ -1,6 +1,5 @@
 import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 
 import { CameraFrame } from "../../components/media/CameraFrame";
 import { ShutterButton } from "../../components/media/ShutterButton";
@@ -9,6 +8,7 @@ import { useServices } from "../../hooks/useServices";
 import type { RootScreenProps } from "../../navigation/types";
 import type { PhotoViewfinderHandle } from "../../services/camera";
 import type { Attachment } from "../../types/attachment";
+import { showToast } from "../../utils/toasts";
 
 export function CameraScreen({ route }: RootScreenProps<"Camera">): ReactElement {
   const { requestId, subject } = route.params;
@@ -27,7 +27,7 @@ export function CameraScreen({ route }: RootScreenProps<"Camera">): ReactElement
       // Closing the screen during a capture also rejects it.
       if (!viewfinderRef.current) return;
       crashReporter.recordError(error);
-      toast.error(t("camera.captureFailed"));
+      showToast("error", t("camera.captureFailed"));
     }
   }
 

@@ -3,7 +3,6 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../components/common/Button";
-import { HeaderCaption } from "../../components/common/HeaderCaption";
 import { SectionHeader } from "../../components/common/SectionHeader";
 import { ConfirmSheet } from "../../components/feedback/ConfirmSheet";
 import { ConnectionNotice } from "../../components/feedback/ConnectionNotice";
@@ -28,7 +27,7 @@ export function RegistrationScreen(): ReactElement {
   return (
     <FormScreen
       title={t("registration.title")}
-      headerEnd={isDraftSaved && <HeaderCaption>{t("common.draftSaved")}</HeaderCaption>}
+      caption={isDraftSaved ? t("common.draftSaved") : undefined}
       onBack={isResubmission ? undefined : openSignOutSheet}
       form={form}
       actions={<Button label={t("registration.submit")} onPress={submitForm} />}

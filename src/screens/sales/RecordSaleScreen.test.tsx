@@ -6,10 +6,9 @@ import {
   getSerialField,
   renderSaleForm,
   submitSale,
-  takePhoto,
   typeSerial,
 } from "../../testing/saleForm";
-import { pressControl } from "../../testing/actions";
+import { pressControl, takePhoto } from "../../testing/actions";
 
 const SERIAL = "K7A2291045";
 const SERIAL_CHECK = "GET /sales/serial-check";

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 
 import { ActionBar } from "../../components/common/ActionBar";
 import { Button } from "../../components/common/Button";
-import { HeaderCaption } from "../../components/common/HeaderCaption";
 import { IconCircle } from "../../components/common/IconCircle";
 import { ListRow } from "../../components/common/ListRow";
 import { RowGroup } from "../../components/common/RowGroup";
@@ -30,14 +29,12 @@ export function SaleDetailScreen({
   const resource = useSaleDetail(route.params.saleId);
   const isReviewable = resource.data?.allowedActions.includes("review") ?? false;
   const queue = resource.data?.reviewQueue;
-  const queuePosition = queue?.position ? (
-    <HeaderCaption>
-      {t("attachments.position", { position: queue.position, total: queue.pendingCount })}
-    </HeaderCaption>
-  ) : null;
+  const queuePosition = queue?.position
+    ? t("attachments.position", { position: queue.position, total: queue.pendingCount })
+    : undefined;
 
   return (
-    <Screen title={t(isReviewable ? "saleReview.title" : "sale.title")} headerEnd={queuePosition}>
+    <Screen title={t(isReviewable ? "saleReview.title" : "sale.title")} caption={queuePosition}>
       <ResourceView resource={resource} skeleton={<SaleDetailSkeleton />}>
         {(sale) => (
           <>

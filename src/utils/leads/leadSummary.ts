@@ -1,4 +1,4 @@
-import { t } from "i18next";
+import { dir, t } from "i18next";
 
 import type {
   FollowUpFilter,
@@ -10,7 +10,8 @@ import { formatRegistrationNumber } from "../formatValues";
 
 /** Joins the non-empty `parts` into one caption line. */
 export function joinCaption(...parts: (string | null | false)[]): string {
-  return parts.filter(Boolean).join(" · ");
+  // The right-to-left mark stops a leading number from joining the Latin text before it.
+  return parts.filter(Boolean).join(dir() === "rtl" ? " \u200F· " : " · ");
 }
 
 /** "Gurpreet Singh · PB 10 CX 7781" */

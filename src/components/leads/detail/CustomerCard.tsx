@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { toast } from "sonner-native";
 
 import { spacing } from "../../../constants/theme";
 import { useServices } from "../../../hooks/useServices";
 import type { LeadRecord } from "../../../sync/records";
 import { embedLeftToRight, formatPhone } from "../../../utils/formatValues";
 import { getVehicleName, joinCaption } from "../../../utils/leads/leadSummary";
+import { showToast } from "../../../utils/toasts";
 import { AppText } from "../../common/AppText";
 import { Card } from "../../common/Card";
 import { IconButton } from "../../common/IconButton";
@@ -27,7 +27,9 @@ export function CustomerCard({ lead }: { lead: LeadRecord }): ReactElement {
   function openSmsComposer(): void {
     device
       .openSmsComposer(customerPhone)
-      .catch(() => toast.error(t("common.cannotContact", { phone: formatPhone(customerPhone) })));
+      .catch(() =>
+        showToast("error", t("common.cannotContact", { phone: formatPhone(customerPhone) })),
+      );
   }
 
   return (

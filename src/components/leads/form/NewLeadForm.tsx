@@ -10,7 +10,6 @@ import type { OutboxEntry } from "../../../sync/outboxEntry";
 import { showErrorToast } from "../../../utils/errorMessages";
 import type { LeadFormOutput } from "../../../utils/leads/leadForm";
 import { Button } from "../../common/Button";
-import { HeaderCaption } from "../../common/HeaderCaption";
 import { ConfirmSheet } from "../../feedback/ConfirmSheet";
 import { Notice } from "../../feedback/Notice";
 import { DiscardGuard } from "../../forms/DiscardGuard";
@@ -51,7 +50,7 @@ export function NewLeadForm({ failedEntry, onDraftCleared, onSaved }: Props): Re
     <FormScreen
       form={form}
       title={t(failedEntry ? "leadDetail.edit" : "tabs.newLead")}
-      headerEnd={isDraftSaved && <HeaderCaption>{t("common.draftSaved")}</HeaderCaption>}
+      caption={isDraftSaved ? t("common.draftSaved") : undefined}
       actions={
         <Button
           label={t("leadForm.save")}
