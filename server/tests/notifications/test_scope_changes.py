@@ -51,8 +51,10 @@ async def test_role_change_removes_those_of_the_previous_role(
     assert await list_types(user) == []
 
 
-async def test_reactivated_dealer_keeps_only_those_of_their_sales(admin_client, list_types, team):
+async def test_reactivated_dealer_keeps_only_those_of_their_sales(
+    admin_client, factory, list_types, team
+):
     await patch_user(admin_client, team.dealer, status="inactive")
     await patch_user(admin_client, team.dealer, status="active")
 
-    assert await list_types(team.dealer) == ["sale_rejected"]
+    assert await list_types(await factory.reload_record(team.dealer)) == ["sale_rejected"]

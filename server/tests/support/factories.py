@@ -61,6 +61,10 @@ class Factory:
             for name, value in values.items():
                 setattr(record, name, value)
 
+    async def reload_record(self, record):
+        async with self.session_factory() as session:
+            return await session.get_one(type(record), record.id)
+
     async def create_territory(self, **overrides):
         defaults = {"name": f"Territory {next(sequence)}", "points_per_tyre": 50}
         return await self.insert_record(Territory(**defaults | overrides))

@@ -36,11 +36,19 @@ async def test_deactivated_expert_keeps_their_team_leader(admin_client, team):
     assert_error(response, 422, "required", field="teamLeaderId")
 
 
-async def test_reactivated_user_has_access_again(admin_client, create_client, team):
+async def test_reactivated_user_has_access_again(admin_client, create_client, factory, team):
     await patch_user(admin_client, team.expert, status="inactive")
     await patch_user(admin_client, team.expert, status="active")
 
-    assert (await create_client(team.expert).get("/leads")).status_code == 200
+    client = create_client(await factory.reload_record(team.expert))
+    assert (await client.get("/leads")).status_code == 200
+
+
+async def test_reactivation_revokes_earlier_tokens(admin_client, create_client, team):
+    await patch_user(admin_client, team.expert, status="inactive")
+    await patch_user(admin_client, team.expert, status="active")
+
+    assert_error(await create_client(team.expert).get("/me"), 401, "invalid_token")
 
 
 async def test_phone_change_revokes_tokens(admin_client, create_client, team):

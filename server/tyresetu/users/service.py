@@ -58,7 +58,9 @@ async def update_user(
         await move_experts(context, actor, [user], updated.team_leader_id)
     if (updated.name, updated.phone) != (user.name, user.phone):
         await touch_leads_of_user(context, user)
-    if updated.phone != user.phone:
+    # Reactivation must not revive the session of a lost phone.
+    is_reactivated = user.status == UserStatus.INACTIVE and updated.status != user.status
+    if updated.phone != user.phone or is_reactivated:
         await sign_out(context, user)
     apply_changes(context, actor, user, **updated.model_dump(exclude={"team_leader_id"}))
     if ends_role:
