@@ -17,6 +17,7 @@ import {
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { toast } from "sonner-native";
 
 import { colors, radii, spacing } from "../../constants/theme";
 import { useHardwareBack } from "../../hooks/useHardwareBack";
@@ -71,6 +72,7 @@ function OpenSheet({
   useEffect(() => {
     const modal = modalRef.current;
     Keyboard.dismiss();
+    toast.dismiss();
     modal?.present();
     return () => {
       closingModalRef.current = modal;
