@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 const i18next = require("eslint-plugin-i18next");
 
-const TEST_FILES = ["**/*.test.{ts,tsx}", "src/testing/**", "e2e/**"];
+const TEST_FILES = ["**/*.test.{ts,tsx}", "dev/testing/**", "e2e/**"];
 const TEXT_PROPS = [
   "accessibilityHint",
   "accessibilityLabel",

@@ -19,7 +19,7 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/src", "<rootDir>/dev"],
     testMatch: ["**/*.test.{ts,tsx}"],
-    setupFilesAfterEnv: ["<rootDir>/src/testing/setup.ts"],
+    setupFilesAfterEnv: ["<rootDir>/dev/testing/setup.ts"],
     transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join("|")}))`],
   };
 }

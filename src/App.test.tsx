@@ -3,8 +3,8 @@ import { screen } from "@testing-library/react-native";
 import { buildDashboard } from "../dev/api/factories";
 import { FakeApi } from "../dev/api/FakeApi";
 import { createFakeServices } from "../dev/fakes/createFakeServices";
-import { pressControl } from "./testing/actions";
-import { renderApp } from "./testing/renderApp";
+import { pressControl } from "../dev/testing/actions";
+import { renderApp } from "../dev/testing/renderApp";
 
 test("a render error is reported and replaced by the recovery screen", async () => {
   const consoleError = jest.spyOn(console, "error").mockImplementation(() => undefined);

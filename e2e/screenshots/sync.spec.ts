@@ -26,7 +26,6 @@ test("sync queue", async ({ openApp, programme, t, captureScreen }) => {
   await pressButton(page, t("common.back"));
   await reconnectNetwork(page);
   const failureBanner = getText(t("syncBanner.failed", { count: 1 }));
-  // A trial click waits until the toast no longer covers the banner.
   await failureBanner.waitFor();
   await captureScreen(page, "sync-banner-failed");
 

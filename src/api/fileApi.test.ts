@@ -1,5 +1,5 @@
-import { renderDataHook, runAction } from "../testing/renderDataHook";
-import { createSignedInPhone } from "../testing/TestPhone";
+import { renderDataHook, runAction } from "../../dev/testing/renderDataHook";
+import { createSignedInPhone } from "../../dev/testing/TestPhone";
 import { useShareCsvMutation } from "./fileApi";
 
 async function shareLedger(phone) {

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildDashboard } from "../../dev/api/factories";
-import { pressControl } from "../testing/actions";
-import { advanceTime, renderApp } from "../testing/renderApp";
+import { pressControl } from "../../dev/testing/actions";
+import { advanceTime, renderApp } from "../../dev/testing/renderApp";
 
 test.each([
   ["expert", ["Home", "Leads", "Points", "Profile"]],

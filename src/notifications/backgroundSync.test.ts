@@ -1,6 +1,6 @@
+import { buildNotification, setNotifications } from "../../dev/testing/notificationFactory";
+import { createSignedInPhone, runTimers, type TestPhone } from "../../dev/testing/TestPhone";
 import { applyLanguage } from "../i18n/i18n";
-import { buildNotification, setNotifications } from "../testing/notificationFactory";
-import { createSignedInPhone, runTimers, type TestPhone } from "../testing/TestPhone";
 import { defineBackgroundSync } from "./backgroundSync";
 
 let phone: TestPhone;

@@ -1,9 +1,14 @@
 import i18next from "i18next";
 
+import { buildNotification, setNotifications } from "../../dev/testing/notificationFactory";
+import {
+  createSignedInPhone,
+  runTimers,
+  SERVER_ERROR,
+  type TestPhone,
+} from "../../dev/testing/TestPhone";
 import { applyLanguage } from "../i18n/i18n";
 import { foregroundChanged } from "../store/connectivitySlice";
-import { buildNotification, setNotifications } from "../testing/notificationFactory";
-import { createSignedInPhone, runTimers, SERVER_ERROR, type TestPhone } from "../testing/TestPhone";
 
 const ACKNOWLEDGEMENT_ROUTE = "POST /notifications/acknowledgements";
 

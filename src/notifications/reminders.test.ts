@@ -1,7 +1,7 @@
+import { buildNotification, setNotifications } from "../../dev/testing/notificationFactory";
+import { createSignedInPhone, runTimers, type TestPhone } from "../../dev/testing/TestPhone";
 import { applyLanguage } from "../i18n/i18n";
 import { entriesRemoved } from "../store/outboxSlice";
-import { buildNotification, setNotifications } from "../testing/notificationFactory";
-import { createSignedInPhone, runTimers, type TestPhone } from "../testing/TestPhone";
 import { addDays } from "../utils/dates";
 import { notificationPermissionGranted } from "./notificationsSlice";
 

@@ -1,5 +1,5 @@
 import { createPhoto } from "../../dev/api/inputFactories";
-import { createSignedInPhone, runTimers, throwStorageError } from "../testing/TestPhone";
+import { createSignedInPhone, runTimers, throwStorageError } from "../../dev/testing/TestPhone";
 import { writeDraft } from "./draftsSlice";
 import { PERSISTED_SLICES } from "./persistedSlices";
 import { createPersistence } from "./persistence";

@@ -1,6 +1,6 @@
 import { HttpError } from "../../dev/api/routing";
+import { createSignedInPhone, runTimers, TestPhone } from "../../dev/testing/TestPhone";
 import { generatedApi } from "../api/generated";
-import { createSignedInPhone, runTimers, TestPhone } from "../testing/TestPhone";
 import { DAY_MS } from "../utils/dates";
 import { selectDraftOwnerId, selectDraftValues, writeDraft } from "./draftsSlice";
 import { languageSelected } from "./preferencesSlice";

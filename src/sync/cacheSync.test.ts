@@ -1,6 +1,6 @@
 import { setImmediate as waitForMicrotasks } from "node:timers/promises";
 
-import { runTimers, TestPhone } from "../testing/TestPhone";
+import { runTimers, TestPhone } from "../../dev/testing/TestPhone";
 
 async function createPhoneWithLeads(leadCount) {
   const phone = new TestPhone();

@@ -1,7 +1,12 @@
+import {
+  createSignedInPhone,
+  MAX_BACKOFF_MS,
+  runTimers,
+  TestPhone,
+} from "../../dev/testing/TestPhone";
 import { generatedApi } from "../api/generated";
 import { foregroundChanged } from "../store/connectivitySlice";
 import { selectIsServerUnreachable } from "../store/summaryCacheSlice";
-import { createSignedInPhone, MAX_BACKOFF_MS, runTimers, TestPhone } from "../testing/TestPhone";
 
 function countDashboardRequests({ api }) {
   return api.getRequests("GET /dashboard").length;

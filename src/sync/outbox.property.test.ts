@@ -2,8 +2,8 @@ import { setImmediate as waitForMicrotasks } from "node:timers/promises";
 
 import fc from "fast-check";
 
+import { MAX_BACKOFF_MS, SERVER_ERROR, TestPhone } from "../../dev/testing/TestPhone";
 import { completeSignIn } from "../store/sessionThunks";
-import { MAX_BACKOFF_MS, SERVER_ERROR, TestPhone } from "../testing/TestPhone";
 
 const WRITE_ROUTES = ["POST /media", "POST /leads", "POST /leads/{id}/followups", "POST /sales"];
 

@@ -1,7 +1,12 @@
+import {
+  createSignedInPhone,
+  MAX_BACKOFF_MS,
+  runTimers,
+  SERVER_ERROR,
+} from "../../dev/testing/TestPhone";
 import { entryErrorChanged } from "../store/outboxSlice";
 import { syncRequested } from "../store/outboxStatusSlice";
 import { discardEntry } from "../store/outboxThunks";
-import { createSignedInPhone, MAX_BACKOFF_MS, runTimers, SERVER_ERROR } from "../testing/TestPhone";
 import { selectEntryStatus } from "./entryStatus";
 
 /** Queues lead A, a follow-up on A and lead B, then reconnects with A's photo failing. */

@@ -1,4 +1,9 @@
-import { createSignedInPhone, MAX_BACKOFF_MS, runTimers, SERVER_ERROR } from "../testing/TestPhone";
+import {
+  createSignedInPhone,
+  MAX_BACKOFF_MS,
+  runTimers,
+  SERVER_ERROR,
+} from "../../dev/testing/TestPhone";
 import { MINUTE_MS } from "../utils/dates";
 import { selectEntryStatus } from "./entryStatus";
 

@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { fillField, pressControl } from "../../testing/actions";
-import { buildTeamLeader } from "../../testing/adminFactories";
-import { renderAdminApp } from "../../testing/renderAdminApp";
-import { advanceTime, openScreen } from "../../testing/renderApp";
+import { fillField, pressControl } from "../../../dev/testing/actions";
+import { buildTeamLeader } from "../../../dev/testing/adminFactories";
+import { renderAdminApp } from "../../../dev/testing/renderAdminApp";
+import { advanceTime, openScreen } from "../../../dev/testing/renderApp";
 
 async function renderForm(teamLeaderCount: number) {
   const users = Array.from({ length: teamLeaderCount }, (_, index) =>

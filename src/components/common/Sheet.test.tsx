@@ -2,8 +2,8 @@ import { BottomSheetModal } from "@gorhom/bottom-sheet";
 import { act, fireEvent, isHiddenFromAccessibility, screen } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 
-import { pressControl } from "../../testing/actions";
-import { openScreen, renderApp } from "../../testing/renderApp";
+import { pressControl } from "../../../dev/testing/actions";
+import { openScreen, renderApp } from "../../../dev/testing/renderApp";
 
 const SHEET_TITLE = "Delete your account?";
 const SCREEN_TEXT = "What is erased";

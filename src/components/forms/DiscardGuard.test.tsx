@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
+import { fillField, pressControl } from "../../../dev/testing/actions";
+import { advanceTime, openScreen, renderApp } from "../../../dev/testing/renderApp";
 import { navigationRef } from "../../navigation/navigationRef";
-import { fillField, pressControl } from "../../testing/actions";
-import { advanceTime, openScreen, renderApp } from "../../testing/renderApp";
 
 const RESPONSE_DELAY_MS = 5000;
 

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
-import { pressControl } from "../../testing/actions";
-import { renderNewLead } from "../../testing/leadScreens";
+import { pressControl } from "../../../dev/testing/actions";
+import { renderNewLead } from "../../../dev/testing/leadScreens";
 
 beforeEach(() => renderNewLead());
 

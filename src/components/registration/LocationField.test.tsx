@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { pressControl } from "../../../dev/testing/actions";
+import { advanceTime } from "../../../dev/testing/renderApp";
+import { renderRegistration } from "../../../dev/testing/renderRegistration";
 import { foregroundChanged } from "../../store/connectivitySlice";
-import { pressControl } from "../../testing/actions";
-import { advanceTime } from "../../testing/renderApp";
-import { renderRegistration } from "../../testing/renderRegistration";
 
 const POSITION = { lat: 18.6298, lng: 73.7997 };
 

@@ -1,5 +1,5 @@
-import { renderDataHook, runAction } from "../../testing/renderDataHook";
-import { createSignedInPhone, TestPhone } from "../../testing/TestPhone";
+import { renderDataHook, runAction } from "../../../dev/testing/renderDataHook";
+import { createSignedInPhone, TestPhone } from "../../../dev/testing/TestPhone";
 import { addDays, DAY_MS, getToday } from "../../utils/dates";
 import { useDashboard } from "./useDashboard";
 import { useLeadDetail } from "./useLeadDetail";

@@ -1,9 +1,9 @@
 import { act } from "@testing-library/react-native";
 
 import { createPhoto } from "../../../dev/api/inputFactories";
+import { renderDataHook, runAction } from "../../../dev/testing/renderDataHook";
+import { createSignedInPhone, throwStorageError } from "../../../dev/testing/TestPhone";
 import { foregroundChanged } from "../../store/connectivitySlice";
-import { renderDataHook, runAction } from "../../testing/renderDataHook";
-import { createSignedInPhone, throwStorageError } from "../../testing/TestPhone";
 import { useDraft } from "./useDraft";
 
 async function openForm(phone) {

@@ -1,5 +1,5 @@
-import { renderDataHook, runAction } from "../../testing/renderDataHook";
-import { createSignedInPhone, SERVER_ERROR, TestPhone } from "../../testing/TestPhone";
+import { renderDataHook, runAction } from "../../../dev/testing/renderDataHook";
+import { createSignedInPhone, SERVER_ERROR, TestPhone } from "../../../dev/testing/TestPhone";
 import { useLeadList } from "./useLeadList";
 
 /** The last of the 30 leads is not on the server's first page. */

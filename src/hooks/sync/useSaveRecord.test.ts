@@ -1,6 +1,6 @@
 import { buildLeadContent } from "../../../dev/api/inputFactories";
-import { renderDataHook, runAction } from "../../testing/renderDataHook";
-import { createSignedInPhone, throwStorageError } from "../../testing/TestPhone";
+import { renderDataHook, runAction } from "../../../dev/testing/renderDataHook";
+import { createSignedInPhone, throwStorageError } from "../../../dev/testing/TestPhone";
 import { useSaveLead } from "./useSaveRecord";
 
 async function renderSaveLead() {

@@ -2,10 +2,10 @@ import { act, screen } from "@testing-library/react-native";
 
 import { FakeApi } from "../../../dev/api/FakeApi";
 import { createFakeServices, type FakeServices } from "../../../dev/fakes/createFakeServices";
+import { pressControl } from "../../../dev/testing/actions";
+import { buildNotification, setNotifications } from "../../../dev/testing/notificationFactory";
+import { advanceTime, openScreen, renderApp } from "../../../dev/testing/renderApp";
 import { navigationRef } from "../../navigation/navigationRef";
-import { pressControl } from "../../testing/actions";
-import { buildNotification, setNotifications } from "../../testing/notificationFactory";
-import { advanceTime, openScreen, renderApp } from "../../testing/renderApp";
 
 const PERMISSION_TITLE = "Turn on notifications";
 

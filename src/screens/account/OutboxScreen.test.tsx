@@ -5,9 +5,9 @@ import {
   buildLeadContent,
   buildSaleContent,
 } from "../../../dev/api/inputFactories";
+import { advanceTime, openScreen, renderApp } from "../../../dev/testing/renderApp";
 import { navigationRef } from "../../navigation/navigationRef";
 import { saveEntry } from "../../store/outboxThunks";
-import { advanceTime, openScreen, renderApp } from "../../testing/renderApp";
 
 const DUPLICATE_SERIAL = {
   status: 422,

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressControl } from "../../testing/actions";
-import { openScreen, renderApp } from "../../testing/renderApp";
+import { pressControl } from "../../../dev/testing/actions";
+import { openScreen, renderApp } from "../../../dev/testing/renderApp";
 
 async function renderProfile(account = {}) {
   const app = await renderApp({ account });

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildShop } from "../../testing/adminFactories";
-import { openScreen, renderApp } from "../../testing/renderApp";
+import { buildShop } from "../../../dev/testing/adminFactories";
+import { openScreen, renderApp } from "../../../dev/testing/renderApp";
 
 test("shows the shop's address and pin", async () => {
   await renderApp({ account: { shop: buildShop() } });

@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
+import { pressControl } from "../../../dev/testing/actions";
+import { buildPage } from "../../../dev/testing/adminFactories";
+import { renderAdminApp } from "../../../dev/testing/renderAdminApp";
+import { openScreen } from "../../../dev/testing/renderApp";
 import type { AuditLogEntry } from "../../api/generated";
-import { pressControl } from "../../testing/actions";
-import { buildPage } from "../../testing/adminFactories";
-import { renderAdminApp } from "../../testing/renderAdminApp";
-import { openScreen } from "../../testing/renderApp";
 
 const EVENT: AuditLogEntry = {
   id: "event-1",

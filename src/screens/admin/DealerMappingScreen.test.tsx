@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressControl } from "../../testing/actions";
-import { renderAdminApp } from "../../testing/renderAdminApp";
-import { openScreen } from "../../testing/renderApp";
+import { pressControl } from "../../../dev/testing/actions";
+import { renderAdminApp } from "../../../dev/testing/renderAdminApp";
+import { openScreen } from "../../../dev/testing/renderApp";
 
 test("marks a team leader who has no dealers", async () => {
   await renderAdminApp();

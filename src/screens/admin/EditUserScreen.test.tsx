@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
+import { fillField, pressControl } from "../../../dev/testing/actions";
+import { buildDealer, buildTeamLeader } from "../../../dev/testing/adminFactories";
+import { renderAdminApp } from "../../../dev/testing/renderAdminApp";
+import { advanceTime, openScreen } from "../../../dev/testing/renderApp";
 import type { UserDetail } from "../../api/generated";
-import { fillField, pressControl } from "../../testing/actions";
-import { buildDealer, buildTeamLeader } from "../../testing/adminFactories";
-import { renderAdminApp } from "../../testing/renderAdminApp";
-import { advanceTime, openScreen } from "../../testing/renderApp";
 
 const UPDATE_ROUTE = "PATCH /admin/users/{id}";
 

@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressControl } from "../../testing/actions";
-import { buildDealer, buildDealerMapping } from "../../testing/adminFactories";
-import { renderAdminApp } from "../../testing/renderAdminApp";
-import { openScreen } from "../../testing/renderApp";
+import { pressControl } from "../../../dev/testing/actions";
+import { buildDealer, buildDealerMapping } from "../../../dev/testing/adminFactories";
+import { renderAdminApp } from "../../../dev/testing/renderAdminApp";
+import { openScreen } from "../../../dev/testing/renderApp";
 
 async function renderMappings() {
   const { api } = await renderAdminApp({

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { fillField, pressControl } from "../../testing/actions";
-import { renderAdminApp } from "../../testing/renderAdminApp";
-import { openScreen } from "../../testing/renderApp";
+import { fillField, pressControl } from "../../../dev/testing/actions";
+import { renderAdminApp } from "../../../dev/testing/renderAdminApp";
+import { openScreen } from "../../../dev/testing/renderApp";
 
 async function renderFilledForm() {
   const app = await renderAdminApp();

@@ -1,10 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { pressControl } from "../../../dev/testing/actions";
+import { buildRegistration } from "../../../dev/testing/adminFactories";
+import { renderAdminApp } from "../../../dev/testing/renderAdminApp";
+import { advanceTime, openScreen } from "../../../dev/testing/renderApp";
 import type { Registration } from "../../api/generated";
-import { pressControl } from "../../testing/actions";
-import { buildRegistration } from "../../testing/adminFactories";
-import { renderAdminApp } from "../../testing/renderAdminApp";
-import { advanceTime, openScreen } from "../../testing/renderApp";
 
 const REVIEW_ROUTE = "POST /admin/registrations/{id}/review";
 

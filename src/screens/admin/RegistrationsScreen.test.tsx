@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { fillField, pressControl } from "../../testing/actions";
-import { buildDealerMapping, buildRegistration } from "../../testing/adminFactories";
-import { renderAdminApp } from "../../testing/renderAdminApp";
-import { advanceTime } from "../../testing/renderApp";
+import { fillField, pressControl } from "../../../dev/testing/actions";
+import { buildDealerMapping, buildRegistration } from "../../../dev/testing/adminFactories";
+import { renderAdminApp } from "../../../dev/testing/renderAdminApp";
+import { advanceTime } from "../../../dev/testing/renderApp";
 
 test("leads the admin of an empty database to the checklist", async () => {
   await renderAdminApp({ users: [], territories: [] });

@@ -1,10 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { pressControl } from "../../../dev/testing/actions";
+import { buildTerritory } from "../../../dev/testing/adminFactories";
+import { renderAdminApp } from "../../../dev/testing/renderAdminApp";
+import { openScreen } from "../../../dev/testing/renderApp";
 import type { Metrics, Report } from "../../api/generated";
-import { buildTerritory } from "../../testing/adminFactories";
-import { renderAdminApp } from "../../testing/renderAdminApp";
-import { openScreen } from "../../testing/renderApp";
-import { pressControl } from "../../testing/actions";
 
 const MONTH_TO_DATE = { from: "2026-06-01", to: "2026-06-15" };
 

@@ -1,14 +1,14 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressControl } from "../../testing/actions";
+import { pressControl } from "../../../dev/testing/actions";
 import {
   buildDealer,
   buildDealerMapping,
   buildTeamLeader,
   buildTerritory,
-} from "../../testing/adminFactories";
-import { renderAdminApp } from "../../testing/renderAdminApp";
-import { openScreen } from "../../testing/renderApp";
+} from "../../../dev/testing/adminFactories";
+import { renderAdminApp } from "../../../dev/testing/renderAdminApp";
+import { openScreen } from "../../../dev/testing/renderApp";
 
 const users = [buildTeamLeader(), buildDealer()];
 const dealerMappings = [buildDealerMapping()];

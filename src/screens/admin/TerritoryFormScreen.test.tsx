@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { fillField, pressControl } from "../../testing/actions";
-import { buildTeamLeader, buildTerritory } from "../../testing/adminFactories";
-import { renderAdminApp } from "../../testing/renderAdminApp";
-import { openScreen } from "../../testing/renderApp";
+import { fillField, pressControl } from "../../../dev/testing/actions";
+import { buildTeamLeader, buildTerritory } from "../../../dev/testing/adminFactories";
+import { renderAdminApp } from "../../../dev/testing/renderAdminApp";
+import { openScreen } from "../../../dev/testing/renderApp";
 
 const UPDATE_ROUTE = "PATCH /admin/territories/{id}";
 

@@ -1,9 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { pressControl } from "../../testing/actions";
-import { buildPage, buildTeamLeader } from "../../testing/adminFactories";
-import { renderAdminApp } from "../../testing/renderAdminApp";
-import { advanceTime, openScreen } from "../../testing/renderApp";
+import { pressControl } from "../../../dev/testing/actions";
+import { buildPage, buildTeamLeader } from "../../../dev/testing/adminFactories";
+import { renderAdminApp } from "../../../dev/testing/renderAdminApp";
+import { advanceTime, openScreen } from "../../../dev/testing/renderApp";
 
 async function renderUsers() {
   const app = await renderAdminApp();

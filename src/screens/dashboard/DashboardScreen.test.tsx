@@ -2,8 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import { buildDashboard } from "../../../dev/api/factories";
 import { FakeApi } from "../../../dev/api/FakeApi";
-import { pressControl } from "../../testing/actions";
-import { renderApp } from "../../testing/renderApp";
+import { pressControl } from "../../../dev/testing/actions";
+import { renderApp } from "../../../dev/testing/renderApp";
 
 const DASHBOARD = buildDashboard({
   leads: { open: 24, closed: 125000, hot: 7, warm: 11, cold: 6, needsDealer: 2 },

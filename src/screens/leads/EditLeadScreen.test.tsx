@@ -1,8 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { fillField, pressControl, takePhoto } from "../../testing/actions";
-import { renderLeadDetail } from "../../testing/leadScreens";
-import { openScreen } from "../../testing/renderApp";
+import { fillField, pressControl, takePhoto } from "../../../dev/testing/actions";
+import { renderLeadDetail } from "../../../dev/testing/leadScreens";
+import { openScreen } from "../../../dev/testing/renderApp";
 
 async function renderEditLead() {
   const app = await renderLeadDetail();

@@ -1,11 +1,11 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { buildFollowUpContent } from "../../../dev/api/inputFactories";
+import { fillField, pressControl } from "../../../dev/testing/actions";
+import { renderLeadDetail, settleApp } from "../../../dev/testing/leadScreens";
+import { openScreen } from "../../../dev/testing/renderApp";
 import type { LeadDetail } from "../../api/generated";
 import { saveEntry } from "../../store/outboxThunks";
-import { fillField, pressControl } from "../../testing/actions";
-import { renderLeadDetail, settleApp } from "../../testing/leadScreens";
-import { openScreen } from "../../testing/renderApp";
 
 const FOLLOW_UP_ROUTE = "POST /leads/{id}/followups";
 

@@ -1,9 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { pressControl } from "../../../dev/testing/actions";
+import { LEADER_ACTIONS, renderWithLeads } from "../../../dev/testing/leadScreens";
+import { openScreen } from "../../../dev/testing/renderApp";
 import type { LeadDetail } from "../../api/generated";
-import { pressControl } from "../../testing/actions";
-import { LEADER_ACTIONS, renderWithLeads } from "../../testing/leadScreens";
-import { openScreen } from "../../testing/renderApp";
 
 const DEALERS = [
   { id: "dealer-1", name: "Shree Tyres", phone: "+919876500003", openLeadCount: 18 },

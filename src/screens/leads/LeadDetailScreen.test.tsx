@@ -2,10 +2,10 @@ import { act, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
 import { buildFollowUp, buildSale } from "../../../dev/api/factories";
+import { pressControl } from "../../../dev/testing/actions";
+import { LEADER_ACTIONS, renderLeadDetail } from "../../../dev/testing/leadScreens";
+import { openScreen, renderApp } from "../../../dev/testing/renderApp";
 import { navigationRef } from "../../navigation/navigationRef";
-import { pressControl } from "../../testing/actions";
-import { LEADER_ACTIONS, renderLeadDetail } from "../../testing/leadScreens";
-import { openScreen, renderApp } from "../../testing/renderApp";
 
 const ACTION_LABELS = ["Add follow-up", "Record sale", "Reallot", "Reopen lead", "More actions"];
 

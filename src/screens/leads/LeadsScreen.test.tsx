@@ -1,10 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { fillField, pressControl } from "../../../dev/testing/actions";
+import { renderWithLeads, settleApp } from "../../../dev/testing/leadScreens";
+import { advanceTime, openScreen } from "../../../dev/testing/renderApp";
 import type { LeadDetail } from "../../api/generated";
 import * as photoCardModule from "../../components/leads/PhotoCard";
-import { fillField, pressControl } from "../../testing/actions";
-import { renderWithLeads, settleApp } from "../../testing/leadScreens";
-import { advanceTime, openScreen } from "../../testing/renderApp";
 import { MINUTE_MS } from "../../utils/dates";
 
 const SEARCH_LABEL = "Name, mobile or vehicle no.";

@@ -1,10 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { buildLeadContent } from "../../../dev/api/inputFactories";
+import { fillField, pressControl, takePhoto } from "../../../dev/testing/actions";
+import { fillLeadForm, renderNewLead, settleApp } from "../../../dev/testing/leadScreens";
+import { openScreen, renderApp } from "../../../dev/testing/renderApp";
 import { saveEntry } from "../../store/outboxThunks";
-import { fillField, pressControl, takePhoto } from "../../testing/actions";
-import { fillLeadForm, renderNewLead, settleApp } from "../../testing/leadScreens";
-import { openScreen, renderApp } from "../../testing/renderApp";
 
 const DUPLICATE_WARNING = "This lead may already exist";
 

@@ -2,12 +2,12 @@ import { act, screen } from "@testing-library/react-native";
 import { useEffect } from "react";
 
 import type { FakeServices } from "../../../dev/fakes/createFakeServices";
+import { pressControl } from "../../../dev/testing/actions";
+import { advanceTime, openScreen, renderApp } from "../../../dev/testing/renderApp";
 import { requestScreenResult } from "../../hooks/media/useScreenResult";
 import { navigationRef } from "../../navigation/navigationRef";
 import { foregroundChanged } from "../../store/connectivitySlice";
 import type { AppStore } from "../../store/store";
-import { pressControl } from "../../testing/actions";
-import { advanceTime, openScreen, renderApp } from "../../testing/renderApp";
 
 let services: FakeServices;
 let store: AppStore;

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { pressControl } from "../../../dev/testing/actions";
+import { openScreen, renderApp } from "../../../dev/testing/renderApp";
 import { selectToken } from "../../store/sessionSlice";
-import { pressControl } from "../../testing/actions";
-import { openScreen, renderApp } from "../../testing/renderApp";
 
 const LOCAL_FILE = { name: "photo.jpg", mimeType: "image/jpeg" };
 const PHOTO = { label: "Tyre 1", attachment: { file: null, url: "/media/1.jpg" } };

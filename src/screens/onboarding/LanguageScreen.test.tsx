@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { createFakeServices } from "../../../dev/fakes/createFakeServices";
+import { pressControl } from "../../../dev/testing/actions";
+import { renderApp } from "../../../dev/testing/renderApp";
 import hindi from "../../i18n/locales/hi.json";
-import { pressControl } from "../../testing/actions";
-import { renderApp } from "../../testing/renderApp";
 
 function renderFirstLaunch(languageCodes) {
   const services = createFakeServices();

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { fillField, pressControl } from "../../testing/actions";
-import { advanceTime, renderApp } from "../../testing/renderApp";
+import { fillField, pressControl } from "../../../dev/testing/actions";
+import { advanceTime, renderApp } from "../../../dev/testing/renderApp";
 
 const VERIFY_ROUTE = "POST /auth/otp/verify";
 

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { fillField, pressControl } from "../../testing/actions";
-import { advanceTime, renderApp } from "../../testing/renderApp";
-import { renderRegistration, signInWithPhone } from "../../testing/renderRegistration";
+import { fillField, pressControl } from "../../../dev/testing/actions";
+import { advanceTime, renderApp } from "../../../dev/testing/renderApp";
+import { renderRegistration, signInWithPhone } from "../../../dev/testing/renderRegistration";
 
 async function renderFilledForm() {
   const app = await renderRegistration();

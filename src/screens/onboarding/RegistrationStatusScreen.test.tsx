@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { fillField, pressControl } from "../../testing/actions";
-import { buildShop } from "../../testing/adminFactories";
-import { advanceTime, renderApp } from "../../testing/renderApp";
+import { fillField, pressControl } from "../../../dev/testing/actions";
+import { buildShop } from "../../../dev/testing/adminFactories";
+import { advanceTime, renderApp } from "../../../dev/testing/renderApp";
 
 const PENDING_ACCOUNT = { status: "pending", shop: buildShop() } as const;
 const REJECTED_ACCOUNT = {

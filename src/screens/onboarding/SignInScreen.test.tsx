@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { fillField, pressControl } from "../../testing/actions";
-import { renderApp } from "../../testing/renderApp";
+import { fillField, pressControl } from "../../../dev/testing/actions";
+import { renderApp } from "../../../dev/testing/renderApp";
 
 const REQUEST_ROUTE = "POST /auth/otp/request";
 

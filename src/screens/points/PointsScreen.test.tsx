@@ -2,9 +2,9 @@ import { screen } from "@testing-library/react-native";
 
 import { generateId } from "../../../dev/api/factories";
 import { FakeApi } from "../../../dev/api/FakeApi";
+import { pressControl } from "../../../dev/testing/actions";
+import { openScreen, renderApp } from "../../../dev/testing/renderApp";
 import type { LedgerEntry, LedgerPage, Role } from "../../api/generated";
-import { openScreen, renderApp } from "../../testing/renderApp";
-import { pressControl } from "../../testing/actions";
 
 function buildEntry(overrides: Partial<LedgerEntry> = {}): LedgerEntry {
   return {

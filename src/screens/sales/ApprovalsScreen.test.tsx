@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { FakeApi } from "../../../dev/api/FakeApi";
-import { advanceTime, openScreen, renderApp } from "../../testing/renderApp";
+import { advanceTime, openScreen, renderApp } from "../../../dev/testing/renderApp";
 
 async function renderApprovals() {
   const api = new FakeApi();

@@ -2,10 +2,10 @@ import { act, screen } from "@testing-library/react-native";
 
 import { type Failure, FakeApi } from "../../../dev/api/FakeApi";
 import { buildSaleContent } from "../../../dev/api/inputFactories";
+import { fillField, pressControl } from "../../../dev/testing/actions";
+import { advanceTime, openScreen, renderApp } from "../../../dev/testing/renderApp";
+import { getSerialField, submitSale, typeSerial } from "../../../dev/testing/saleForm";
 import { saveEntry } from "../../store/outboxThunks";
-import { advanceTime, openScreen, renderApp } from "../../testing/renderApp";
-import { getSerialField, submitSale, typeSerial } from "../../testing/saleForm";
-import { fillField, pressControl } from "../../testing/actions";
 
 const DUPLICATE_SERIAL: Failure = {
   status: 422,

@@ -1,14 +1,14 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { advanceTime, openScreen, renderApp } from "../../testing/renderApp";
+import { pressControl, takePhoto } from "../../../dev/testing/actions";
+import { advanceTime, openScreen, renderApp } from "../../../dev/testing/renderApp";
 import {
   fillInvoice,
   getSerialField,
   renderSaleForm,
   submitSale,
   typeSerial,
-} from "../../testing/saleForm";
-import { pressControl, takePhoto } from "../../testing/actions";
+} from "../../../dev/testing/saleForm";
 
 const SERIAL = "K7A2291045";
 const SERIAL_CHECK = "GET /sales/serial-check";

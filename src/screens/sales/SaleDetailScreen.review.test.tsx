@@ -1,9 +1,9 @@
 import { act, screen, within } from "@testing-library/react-native";
 
 import { FakeApi } from "../../../dev/api/FakeApi";
+import { fillField, pressControl } from "../../../dev/testing/actions";
+import { openScreen, renderApp } from "../../../dev/testing/renderApp";
 import type { SaleDetail, SaleWarningType } from "../../api/generated";
-import { openScreen, renderApp } from "../../testing/renderApp";
-import { fillField, pressControl } from "../../testing/actions";
 
 const REVIEW_ROUTE = "POST /sales/{id}/review";
 

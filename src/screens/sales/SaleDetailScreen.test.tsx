@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { FakeApi } from "../../../dev/api/FakeApi";
+import { pressControl } from "../../../dev/testing/actions";
+import { openScreen, renderApp } from "../../../dev/testing/renderApp";
 import type { Role, SaleDetail } from "../../api/generated";
-import { openScreen, renderApp } from "../../testing/renderApp";
-import { pressControl } from "../../testing/actions";
 
 const APPROVED_SALE: Partial<SaleDetail> = {
   status: "approved",

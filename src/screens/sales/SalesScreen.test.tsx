@@ -2,10 +2,10 @@ import { act, screen } from "@testing-library/react-native";
 
 import { FakeApi } from "../../../dev/api/FakeApi";
 import { buildSaleContent } from "../../../dev/api/inputFactories";
+import { pressControl } from "../../../dev/testing/actions";
+import { openScreen, renderApp } from "../../../dev/testing/renderApp";
 import type { SaleDetail, SaleStatus } from "../../api/generated";
 import { saveEntry } from "../../store/outboxThunks";
-import { openScreen, renderApp } from "../../testing/renderApp";
-import { pressControl } from "../../testing/actions";
 
 async function renderSales(sales: Partial<SaleDetail>[], status?: SaleStatus) {
   const api = new FakeApi();

@@ -1,5 +1,5 @@
+import { buildDealer, buildTeamLeader } from "../../../dev/testing/adminFactories";
 import { applyLanguage } from "../../i18n/i18n";
-import { buildDealer, buildTeamLeader } from "../../testing/adminFactories";
 import { describeConsequences, isSuccessorRequired } from "./userConsequences";
 
 beforeAll(() => applyLanguage("en"));

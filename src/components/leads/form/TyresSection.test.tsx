@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { fillField, pressControl } from "../../../testing/actions";
-import { renderNewLead, settleApp } from "../../../testing/leadScreens";
+import { fillField, pressControl } from "../../../../dev/testing/actions";
+import { renderNewLead, settleApp } from "../../../../dev/testing/leadScreens";
 import * as tyreDiagramModule from "../diagram/TyreDiagram";
 
 afterEach(() => jest.restoreAllMocks());

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { FakeApi } from "../../dev/api/FakeApi";
-import { advanceTime, openScreen, renderApp } from "./renderApp";
+import { FakeApi } from "../api/FakeApi";
 import { fillField, pressControl, takePhoto } from "./actions";
+import { advanceTime, openScreen, renderApp } from "./renderApp";
 
 export async function renderSaleForm() {
   const api = new FakeApi();

@@ -1,16 +1,12 @@
-import { FakeApi } from "../../dev/api/FakeApi";
-import {
-  buildFollowUpContent,
-  buildLeadContent,
-  buildSaleContent,
-} from "../../dev/api/inputFactories";
-import { createFakeServices } from "../../dev/fakes/createFakeServices";
-import type { Account } from "../api/generated";
-import { createRuntime } from "../runtime";
-import { selectOutboxEntries } from "../store/outboxSlice";
-import { saveEntry } from "../store/outboxThunks";
-import { completeSignIn, signOut } from "../store/sessionThunks";
-import type { FollowUpInput, LeadInput } from "../sync/outboxEntry";
+import type { Account } from "../../src/api/generated";
+import { createRuntime } from "../../src/runtime";
+import { selectOutboxEntries } from "../../src/store/outboxSlice";
+import { saveEntry } from "../../src/store/outboxThunks";
+import { completeSignIn, signOut } from "../../src/store/sessionThunks";
+import type { FollowUpInput, LeadInput } from "../../src/sync/outboxEntry";
+import { FakeApi } from "../api/FakeApi";
+import { buildFollowUpContent, buildLeadContent, buildSaleContent } from "../api/inputFactories";
+import { createFakeServices } from "../fakes/createFakeServices";
 
 export const SERVER_ERROR = { status: 500, code: "internal_error" } as const;
 export const MAX_BACKOFF_MS = 60_000;

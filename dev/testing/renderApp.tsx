@@ -1,15 +1,15 @@
 import { act, render } from "@testing-library/react-native";
 import { toast } from "sonner-native";
 
-import { FakeApi } from "../../dev/api/FakeApi";
-import { createFakeServices } from "../../dev/fakes/createFakeServices";
-import type { Account, LanguageCode } from "../api/generated";
-import { App } from "../App";
-import { subscribeToLanguage } from "../i18n/i18n";
-import { navigationRef } from "../navigation/navigationRef";
-import { createRuntime, type Runtime } from "../runtime";
-import { languageSelected } from "../store/preferencesSlice";
-import { completeSignIn } from "../store/sessionThunks";
+import type { Account, LanguageCode } from "../../src/api/generated";
+import { App } from "../../src/App";
+import { subscribeToLanguage } from "../../src/i18n/i18n";
+import { navigationRef } from "../../src/navigation/navigationRef";
+import { createRuntime, type Runtime } from "../../src/runtime";
+import { languageSelected } from "../../src/store/preferencesSlice";
+import { completeSignIn } from "../../src/store/sessionThunks";
+import { FakeApi } from "../api/FakeApi";
+import { createFakeServices } from "../fakes/createFakeServices";
 
 interface Options {
   /** Overrides of the signed-in account, or null to start signed out. */

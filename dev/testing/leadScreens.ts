@@ -1,5 +1,5 @@
-import { FakeApi } from "../../dev/api/FakeApi";
-import type { LeadAction, LeadDetail, Role } from "../api/generated";
+import type { LeadAction, LeadDetail, Role } from "../../src/api/generated";
+import { FakeApi } from "../api/FakeApi";
 import { fillField, pressControl, takePhoto } from "./actions";
 import { advanceTime, openScreen, renderApp } from "./renderApp";
 

@@ -1,5 +1,5 @@
-import type { FakeApi } from "../../dev/api/FakeApi";
-import type { NotificationItem } from "../api/generated";
+import type { NotificationItem } from "../../src/api/generated";
+import type { FakeApi } from "../api/FakeApi";
 
 let createdCount = 0;
 

@@ -1,6 +1,6 @@
-import { FakeApi } from "../../dev/api/FakeApi";
-import { createFakeServices } from "../../dev/fakes/createFakeServices";
-import type { PermissionStatus } from "../services/permission";
+import type { PermissionStatus } from "../../src/services/permission";
+import { FakeApi } from "../api/FakeApi";
+import { createFakeServices } from "../fakes/createFakeServices";
 import { fillField, pressControl } from "./actions";
 import { renderApp } from "./renderApp";
 

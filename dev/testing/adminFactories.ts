@@ -4,7 +4,7 @@ import type {
   ShopDetail,
   TerritoryDetail,
   UserDetail,
-} from "../api/generated";
+} from "../../src/api/generated";
 
 export function buildPage<Item>(...items: Item[]) {
   return { items, nextCursor: null };

@@ -1,11 +1,11 @@
-import { FakeApi } from "../../dev/api/FakeApi";
-import { storeRecord } from "../../dev/api/routing";
 import type {
   DealerMappingDetail,
   Registration,
   TerritoryDetail,
   UserDetail,
-} from "../api/generated";
+} from "../../src/api/generated";
+import { FakeApi } from "../api/FakeApi";
+import { storeRecord } from "../api/routing";
 import { buildTeamLeader, buildTerritory } from "./adminFactories";
 import { renderApp } from "./renderApp";
 
