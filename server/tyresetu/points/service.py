@@ -12,7 +12,7 @@ from tyresetu.context import ServiceContext
 from tyresetu.core.clock import get_india_date, get_month_bounds
 from tyresetu.core.pagination import PageQuery, fetch_page
 from tyresetu.leads.queries import select_user_name
-from tyresetu.models import Lead, PointsEntry, Sale, User
+from tyresetu.models import Lead, LeadStatus, PointsEntry, Sale, User
 from tyresetu.points.rules import IS_PENDING, POINTS_IF_APPROVED
 from tyresetu.points.schemas import LedgerEntry, LedgerPage, MonthTotal
 
@@ -23,7 +23,8 @@ SELECT_TOTAL = select(func.coalesce(func.sum(PointsEntry.points), 0))
 SELECT_PENDING_TOTAL = (
     select(func.coalesce(func.sum(POINTS_IF_APPROVED), 0))
     .join_from(Sale, Lead, Lead.id == Sale.lead_id)
-    .where(IS_PENDING)
+    # The lead's status is implied; stating it allows a hash join instead of a lookup per sale.
+    .where(IS_PENDING, Lead.status == LeadStatus.SALE_SUBMITTED)
 )
 SELECT_ENTRIES = (
     select(
