@@ -1,6 +1,6 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- An import would evaluate all 15 files. */
 import type { LanguageCode } from "../api/generated";
 
+/** Each file is evaluated on first use; imports would evaluate all 15 at start-up. */
 export const LOCALE_LOADERS: Record<LanguageCode, () => object> = {
   en: () => require("./locales/en.json"),
   hi: () => require("./locales/hi.json"),
