@@ -1366,6 +1366,7 @@ export type SaleAction = "review" | "reverse" | "resubmit";
 export type SaleWarningType =
   | "duplicate_invoice_number"
   | "duplicate_file"
+  | "serial_on_approved_sale"
   | "serial_on_pending_sale"
   | "vehicle_recently_won"
   | "invoice_before_lead";

@@ -62,6 +62,16 @@ async def test_serial_on_another_pending_sale_is_named(sales):
     assert (warning["type"], warning["serial"]) == ("serial_on_pending_sale", "SHARED01")
 
 
+async def test_serial_approved_since_submission_is_named(sales):
+    other = await sales.create_pending_sale(tyres=build_tyres("AAAA0001", "SHARED01"))
+    sale = await sales.create_pending_sale(tyres=build_tyres("AAAA0002", "SHARED01"))
+    read_json(await sales.post_review(other))
+
+    [warning] = (await sales.get_sale(sale))["warnings"]
+
+    assert (warning["type"], warning["serial"]) == ("serial_on_approved_sale", "SHARED01")
+
+
 async def test_invoice_dated_before_the_lead_in_india(sales, clock):
     clock.now = datetime(2026, 6, 15, 18, 45, tzinfo=UTC)
 

@@ -53,6 +53,7 @@ class SaleAction(StrEnum):
 class SaleWarningType(StrEnum):
     DUPLICATE_INVOICE_NUMBER = auto()
     DUPLICATE_FILE = auto()
+    SERIAL_ON_APPROVED_SALE = auto()
     SERIAL_ON_PENDING_SALE = auto()
     VEHICLE_RECENTLY_WON = auto()
     INVOICE_BEFORE_LEAD = auto()

@@ -10,6 +10,7 @@ from sqlalchemy import (
     Select,
     SQLColumnExpression,
     and_,
+    any_,
     bindparam,
     extract,
     literal,
@@ -21,11 +22,15 @@ from sqlalchemy.orm import aliased
 
 from tyresetu.context import ServiceContext
 from tyresetu.leads.queries import select_user_name
-from tyresetu.models import Lead, Media, Sale, SaleMedia, SaleStatus
+from tyresetu.models import ApprovedSerial, Lead, Media, Sale, SaleMedia, SaleStatus
 from tyresetu.points.rules import IS_PENDING
 from tyresetu.sales.schemas import SaleReference, SaleWarning, SaleWarningType
 
 RECENT_WIN_WINDOW = timedelta(days=90)
+SERIAL_WARNING_TYPES = (
+    SaleWarningType.SERIAL_ON_APPROVED_SALE,
+    SaleWarningType.SERIAL_ON_PENDING_SALE,
+)
 
 # The aliases are the sale under review; the plain models are the other sale.
 OwnSale = aliased(Sale, name="own_sale")
@@ -51,6 +56,9 @@ MATCH_CONDITIONS = {
         Media.content_hash == OwnMedia.content_hash,
         SaleMedia.media_id == Media.id,
         Sale.id == SaleMedia.sale_id,
+    ),
+    SaleWarningType.SERIAL_ON_APPROVED_SALE: and_(
+        ApprovedSerial.serial == any_(OwnSale.serials), Sale.id == ApprovedSerial.sale_id
     ),
     SaleWarningType.SERIAL_ON_PENDING_SALE: and_(IS_PENDING, Sale.serials.overlap(OwnSale.serials)),
     SaleWarningType.VEHICLE_RECENTLY_WON: and_(
@@ -92,7 +100,7 @@ SELECT_MATCHES = union_all(*map(select_best_match, MATCH_CONDITIONS))
 
 
 def build_match_warning(match: Row[*tuple[Any, ...]]) -> SaleWarning:
-    names_serial = match.type == SaleWarningType.SERIAL_ON_PENDING_SALE
+    names_serial = match.type in SERIAL_WARNING_TYPES
     return SaleWarning(
         type=match.type,
         serial=min(set(match.serials) & set(match.own_serials)) if names_serial else None,
