@@ -15,7 +15,7 @@ export interface PersistedSlice extends Pick<PersistConfig<object>, "blacklist" 
 
 /** Each slice has its own storage key, so a failure of one leaves the others intact. */
 export const PERSISTED_SLICES: Record<PersistedSliceName, PersistedSlice> = {
-  session: { version: 1, blacklist: ["token"] },
+  session: { version: 1, blacklist: ["token", "disabledUser"] },
   preferences: { version: 1 },
   outbox: { version: 1 },
   drafts: { version: 1 },

@@ -7,6 +7,11 @@ import { generatedApi, type Account } from "../api/generated";
 type SessionPhase =
   "restoring" | "storage_error" | "signed_out" | "unregistered" | "signed_in" | "disabled";
 
+interface Credentials {
+  userId: string;
+  token: string;
+}
+
 interface SessionState {
   phase: SessionPhase;
   /** Non-null exactly when `phase` is "signed_in". */
@@ -19,6 +24,8 @@ interface SessionState {
   verifiedPhone: string | null;
   /** Set when `phase` is "disabled". */
   supportContact: string | null;
+  /** Lets a disabled user delete their account until the app exits. Never persisted. */
+  disabledUser: Credentials | null;
 }
 
 const initialState: SessionState = {
@@ -28,11 +35,16 @@ const initialState: SessionState = {
   tokenReceivedAt: 0,
   verifiedPhone: null,
   supportContact: null,
+  disabledUser: null,
 };
 
 interface ReceivedToken {
   token: string;
   tokenReceivedAt: number;
+}
+
+function getCredentials({ account, token, disabledUser }: SessionState): Credentials | null {
+  return account && token ? { userId: account.id, token } : disabledUser;
 }
 
 export const sessionSlice = createSlice({
@@ -53,10 +65,18 @@ export const sessionSlice = createSlice({
       phase: payload.account ? "signed_in" : "unregistered",
     }),
     /** The payload is the 401 error that ended the session, or null after a sign-out. */
-    sessionEnded(_state, { payload: error }: PayloadAction<ApiError | null>): SessionState {
+    sessionEnded(state, { payload: error }: PayloadAction<ApiError | null>): SessionState {
       if (error?.code !== "inactive") return { ...initialState, phase: "signed_out" };
-      const supportContact = String(error.params.supportContact);
-      return { ...initialState, phase: "disabled", supportContact };
+      const { supportContact, userId, deletionToken } = error.params;
+      return {
+        ...initialState,
+        phase: "disabled",
+        supportContact: String(supportContact),
+        disabledUser:
+          typeof deletionToken === "string"
+            ? { userId: String(userId), token: deletionToken }
+            : getCredentials(state),
+      };
     },
     tokenRenewed: (state, { payload }: PayloadAction<ReceivedToken>) => ({ ...state, ...payload }),
     accountReceived(state, { payload: account }: PayloadAction<Account>) {
@@ -75,6 +95,7 @@ export const sessionSlice = createSlice({
     selectAccount: (state) => state.account,
     selectUserId: (state) => state.account?.id ?? null,
     selectToken: (state) => state.token,
+    selectCredentials: getCredentials,
     selectSupportContact: (state) => state.supportContact,
   },
 });
@@ -87,5 +108,6 @@ export const {
   selectAccount,
   selectUserId,
   selectToken,
+  selectCredentials,
   selectSupportContact,
 } = sessionSlice.selectors;

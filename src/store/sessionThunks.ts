@@ -4,7 +4,13 @@ import { createAuthorizationHeaders } from "../api/client";
 import type { Account, SignInResult } from "../api/generated";
 import { deleteUnreferencedFiles } from "./fileThunks";
 import { accountDeleted, stateRestored } from "./actions";
-import { restorationFailed, selectIsRestored, sessionEnded, sessionStarted } from "./sessionSlice";
+import {
+  restorationFailed,
+  selectCredentials,
+  selectIsRestored,
+  sessionEnded,
+  sessionStarted,
+} from "./sessionSlice";
 import type { AppThunk } from "./store";
 
 /** Loads the persisted state and the token. Dispatch it again to retry after "storage_error". */
@@ -79,9 +85,11 @@ export function signOut(): AppThunk {
 /** Deletes the account on the server, then everything of it on the phone. */
 export function deleteAccount(): AppThunk {
   return async (dispatch, getState, { client }) => {
-    const { account } = getState().session;
-    await client.delete("/me");
-    if (account) dispatch(accountDeleted(account.id));
+    const credentials = selectCredentials(getState());
+    if (!credentials)
+      throw new Error("deleteAccount requires a signed-in or disabled user's token.");
+    await client.delete("/me", { headers: createAuthorizationHeaders(credentials.token) });
+    dispatch(accountDeleted(credentials.userId));
     await dispatch(endSession(null));
     await dispatch(deleteUnreferencedFiles());
   };

@@ -44,6 +44,20 @@ async def test_inactive_user_cannot_sign_in(driver, factory, settings):
     assert_error(await driver.sign_in(), 401, "inactive", supportContact=settings.support_contact)
 
 
+@pytest.mark.parametrize(("method", "expected_status"), [("GET", 401), ("DELETE", 204)])
+async def test_deletion_token_of_an_inactive_user_can_only_delete_the_account(
+    driver, create_client, factory, method, expected_status
+):
+    await factory.create_user("dealer", phone=PHONE, status="inactive")
+    token = (await driver.sign_in()).json()["params"]["deletionToken"]
+
+    response = await create_client().request(
+        method, "/me", headers={"Authorization": f"Bearer {token}"}
+    )
+
+    assert response.status_code == expected_status
+
+
 async def test_code_may_be_typed_in_devanagari_digits(driver):
     code = (await driver.receive_code()).translate(str.maketrans("0123456789", "०१२३४५६७८९"))
 

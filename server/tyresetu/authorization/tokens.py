@@ -63,11 +63,6 @@ def decode_token(context: ServiceContext, token: str) -> dict[str, Any]:
     return claims
 
 
-def check_not_inactive(settings: Settings, user: User) -> None:
-    if user.status == UserStatus.INACTIVE:
-        raise ApiError(ErrorCode.INACTIVE, support_contact=settings.support_contact)
-
-
 async def authenticate_caller(
     context: ServiceContext, token: str, *, allow_inactive: bool = False
 ) -> User | Registrant:
@@ -75,8 +70,8 @@ async def authenticate_caller(
     user_id = UUID(claims["sub"])
     user = await context.session.get(User, user_id)
     if user is not None:
-        if user.deleted_at is None and not allow_inactive:
-            check_not_inactive(context.settings, user)
+        if user.status == UserStatus.INACTIVE and user.deleted_at is None and not allow_inactive:
+            raise ApiError(ErrorCode.INACTIVE, support_contact=context.settings.support_contact)
         if user.deleted_at is not None or claims["version"] != user.token_version:
             raise ApiError(ErrorCode.INVALID_TOKEN)
 

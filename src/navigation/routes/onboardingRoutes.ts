@@ -1,9 +1,10 @@
+import { DeleteAccountScreen } from "../../screens/account/DeleteAccountScreen";
+import { PrivacyScreen } from "../../screens/account/PrivacyScreen";
 import { AccountDisabledScreen } from "../../screens/onboarding/AccountDisabledScreen";
 import { ChangeLanguageScreen } from "../../screens/onboarding/ChangeLanguageScreen";
 import { LanguageScreen } from "../../screens/onboarding/LanguageScreen";
 import { OtpScreen } from "../../screens/onboarding/OtpScreen";
 import { SignInScreen } from "../../screens/onboarding/SignInScreen";
-import { PrivacyScreen } from "../../screens/account/PrivacyScreen";
 
 export interface OtpChallenge {
   phone: string;
@@ -23,5 +24,8 @@ export type OnboardingParamList = {
 
 export const firstLaunchScreens = { Language: LanguageScreen };
 export const signInScreens = { SignIn: SignInScreen, Otp: OtpScreen };
-export const disabledScreens = { AccountDisabled: AccountDisabledScreen };
+export const disabledScreens = {
+  AccountDisabled: AccountDisabledScreen,
+  DeleteAccount: DeleteAccountScreen,
+};
 export const publicScreens = { ChangeLanguage: ChangeLanguageScreen, Privacy: PrivacyScreen };

@@ -5,13 +5,16 @@ import { SupportContactCard } from "../../components/account/SupportContactCard"
 import { ActionBar } from "../../components/common/ActionBar";
 import { Button } from "../../components/common/Button";
 import { IconButton } from "../../components/common/IconButton";
+import { IconCircle } from "../../components/common/IconCircle";
+import { ListRow } from "../../components/common/ListRow";
+import { RowGroup } from "../../components/common/RowGroup";
 import { Screen } from "../../components/common/Screen";
 import { ScreenScrollView } from "../../components/common/ScreenScrollView";
 import { Wordmark } from "../../components/common/Wordmark";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import type { RootScreenProps } from "../../navigation/types";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
-import { selectSupportContact } from "../../store/sessionSlice";
+import { selectCredentials, selectSupportContact } from "../../store/sessionSlice";
 import { signOut } from "../../store/sessionThunks";
 
 export function AccountDisabledScreen({
@@ -20,6 +23,7 @@ export function AccountDisabledScreen({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const supportContact = useAppSelector(selectSupportContact);
+  const canDeleteAccount = useAppSelector((state) => selectCredentials(state) !== null);
   return (
     <Screen
       title={<Wordmark />}
@@ -38,6 +42,15 @@ export function AccountDisabledScreen({
           message={t("accountDisabled.message")}
         />
         {supportContact ? <SupportContactCard contact={supportContact} /> : null}
+        {canDeleteAccount && (
+          <RowGroup>
+            <ListRow
+              title={t("deleteAccount.title")}
+              start={<IconCircle icon="trash" tone="neutral" />}
+              onPress={() => navigation.navigate("DeleteAccount")}
+            />
+          </RowGroup>
+        )}
       </ScreenScrollView>
       <ActionBar>
         <Button
