@@ -1,10 +1,10 @@
 import { Image } from "expo-image";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { colors, tones } from "../../constants/theme";
+import { useDownloadRetry } from "../../hooks/media/useDownloadRetry";
 import { useImageSource } from "../../hooks/media/useImageSource";
-import { useIsOnline } from "../../hooks/sync/useIsOnline";
 import type { Attachment } from "../../types/attachment";
 import { isPdf } from "../../utils/attachments";
 import { Icon, type IconName } from "../common/Icon";
@@ -26,8 +26,7 @@ export function AttachmentImage({
   style,
 }: Props): ReactElement {
   const source = useImageSource(attachment, variant);
-  const isOnline = useIsOnline();
-  const [hasFailed, setHasFailed] = useState(false);
+  const { retryCount, reportFailure } = useDownloadRetry();
 
   return (
     <View aria-hidden style={[styles.frame, isPdf(attachment) && styles.pdf, style]}>
@@ -38,14 +37,13 @@ export function AttachmentImage({
       )}
       {source && (
         <Image
-          // A new key repeats a failed download when the connection returns.
-          key={String(hasFailed && isOnline)}
+          key={retryCount}
           accessibilityLabel=""
           source={source}
           recyclingKey={source.uri}
           cachePolicy="memory-disk"
           contentPosition={isPdf(attachment) ? "top" : "center"}
-          onError={() => setHasFailed(true)}
+          onError={reportFailure}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -5,8 +5,8 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { fitContainer, type Size } from "react-native-zoom-toolkit";
 
 import { colors, spacing } from "../../constants/theme";
+import { useDownloadRetry } from "../../hooks/media/useDownloadRetry";
 import { useImageSource } from "../../hooks/media/useImageSource";
-import { useIsOnline } from "../../hooks/sync/useIsOnline";
 import type { LabelledAttachment } from "../../types/attachment";
 import { isPdf } from "../../utils/attachments";
 import { AppText } from "../common/AppText";
@@ -21,10 +21,7 @@ export function ViewerPage({ attachment, label, containerSize }: Props): ReactEl
   const { t } = useTranslation();
   const source = useImageSource(attachment, "full");
   const [aspectRatio, setAspectRatio] = useState<number>();
-  const isOnline = useIsOnline();
-  const [wasOnlineAtFailure, setWasOnlineAtFailure] = useState<boolean>();
-  // A change of connectivity repeats a failed download.
-  const hasFailed = wasOnlineAtFailure === isOnline;
+  const { hasFailed, reportFailure } = useDownloadRetry();
 
   if (!source || hasFailed) {
     const icon = isPdf(attachment) ? "document-text" : "image-outline";
@@ -52,7 +49,7 @@ export function ViewerPage({ attachment, label, containerSize }: Props): ReactEl
         allowDownscaling={false}
         draggable={false}
         onLoad={({ source: { width, height } }) => setAspectRatio(width / height)}
-        onError={() => setWasOnlineAtFailure(isOnline)}
+        onError={reportFailure}
         style={StyleSheet.absoluteFill}
       />
     </View>

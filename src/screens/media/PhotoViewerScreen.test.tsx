@@ -1,7 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { pressControl } from "../../../dev/testing/actions";
-import { openScreen, renderApp } from "../../../dev/testing/renderApp";
+import { advanceTime, openScreen, renderApp } from "../../../dev/testing/renderApp";
 import { selectToken } from "../../store/sessionSlice";
 
 const LOCAL_FILE = { name: "photo.jpg", mimeType: "image/jpeg" };
@@ -54,6 +54,28 @@ it("shows the rendered first page of a PDF", async () => {
   await openViewer(PDF);
 
   expect(getImageSource("Invoice").uri).toMatch(/\/media\/2\.pdf\?variant=preview$/);
+});
+
+it("requests the first page of a PDF again when it was not rendered yet", async () => {
+  await openViewer(PDF);
+  fireEvent(screen.getByLabelText("Invoice"), "error", { nativeEvent: { error: "404" } });
+
+  await advanceTime(1000);
+
+  expect(getImageSource("Invoice").uri).toMatch(/variant=preview$/);
+});
+
+it("repeats a failed download only when the connection returns", async () => {
+  const { services } = await openViewer(PHOTO);
+  act(() => services.connectivity.setOnline(false));
+  fireEvent(screen.getByLabelText("Tyre 1"), "error", { nativeEvent: { error: "Offline" } });
+  await advanceTime(1000);
+  expect(screen.queryByLabelText("Tyre 1")).toBeNull();
+
+  act(() => services.connectivity.setOnline(true));
+  await advanceTime(1000);
+
+  expect(screen.getByLabelText("Tyre 1")).toBeOnTheScreen();
 });
 
 it("opens the original PDF on the phone", async () => {
