@@ -27,16 +27,19 @@ export function LeadsScreen(): ReactElement {
   const { t } = useTranslation();
   const { params } = useRoute<RouteProp<Partial<LeadParamList>, "Leads">>();
   const { role } = useAccount();
-  const [filters, setFilters] = useState(params?.filters ?? DEFAULT_FILTERS);
+  const [chosenFilters, setFilters] = useState(params?.filters);
   const [filterSheet, openFilterSheet] = useSheet();
   const search = useSearch();
+  // A returning customer's lead may be closed, so a search lifts the default filter.
+  const filters = chosenFilters ?? (search.query ? {} : DEFAULT_FILTERS);
   const list = useLeadList({ ...filters, search: search.query });
   const hasClosedLeads = Boolean(useDashboard().data?.leads.closed);
   const isNarrowed = search.query !== undefined || hasNarrowingFilter(filters);
 
-  function clearSearchAndFilters(): void {
-    search.clearText();
-    setFilters(clearFilters);
+  function clearFiltersOrSearch(): void {
+    const hasFilter = filters.isClosed !== undefined || hasNarrowingFilter(filters);
+    if (hasFilter) setFilters(clearFilters(filters));
+    else search.clearText();
   }
 
   const header = (
@@ -63,7 +66,7 @@ export function LeadsScreen(): ReactElement {
         header={header}
         emptyState={
           isNarrowed ? (
-            <NoMatchesState onClear={clearSearchAndFilters} />
+            <NoMatchesState onClear={clearFiltersOrSearch} />
           ) : (
             <NoLeadsState hasClosedLeads={hasClosedLeads} />
           )
