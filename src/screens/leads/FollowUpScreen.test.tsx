@@ -57,6 +57,27 @@ test.each([
   },
 );
 
+test.each(["Call back later", "No answer"])("%s suggests a reminder tomorrow", async (outcome) => {
+  await renderFollowUp({ nextFollowUpDate: "2026-06-15" });
+  await pressControl(outcome, "radio");
+  expect(screen.getByRole("radio", { name: "Tomorrow" })).toBeChecked();
+});
+
+test("an unanswered call opens the form with a reminder tomorrow", async () => {
+  await renderLeadDetail();
+  await openScreen("FollowUp", { leadId: "lead-1", note: "No answer" });
+  expect(screen.getByRole("radio", { name: "Tomorrow" })).toBeChecked();
+});
+
+test.each(["No reminder", "In a week"])("an outcome keeps the choice of %s", async (name) => {
+  await renderFollowUp();
+  await pressControl(name, "radio");
+
+  await pressControl("No answer", "radio");
+
+  expect(screen.getByRole("radio", { name })).toBeChecked();
+});
+
 test("an outcome is required", async () => {
   await renderFollowUp();
   await pressControl("Save follow-up");

@@ -9,7 +9,11 @@ import { useShowSuccess } from "../../../hooks/useShowSuccess";
 import type { LeadReference, OutboxEntry } from "../../../sync/outboxEntry";
 import { showErrorToast, showFormError } from "../../../utils/errorMessages";
 import { formatRegistrationNumber } from "../../../utils/formatValues";
-import { followUpSchema, type FollowUpValues } from "../../../utils/leads/followUpForm";
+import {
+  followUpSchema,
+  type FollowUpValues,
+  suggestNextDate,
+} from "../../../utils/leads/followUpForm";
 import { FOLLOW_UP_MODES, FOLLOW_UP_OUTCOMES } from "../../../utils/leads/leadOptions";
 import { getVehicleName, joinCaption } from "../../../utils/leads/leadSummary";
 import { applyPreset } from "../../../utils/presets";
@@ -28,7 +32,7 @@ import { FormTextField } from "../../forms/FormTextField";
 import { FOLLOW_UP_MODE_ICONS } from "../leadAppearance";
 import { NextDatePicker } from "./NextDatePicker";
 
-const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
+const EDIT_OPTIONS = { shouldDirty: true, shouldTouch: true, shouldValidate: true };
 
 interface Props {
   lead: LeadReference;
@@ -52,6 +56,13 @@ export function FollowUpForm({ lead, defaultValues, failedEntry }: Props): React
   useEffect(() => {
     if (failedEntry?.error) showFormError(form, failedEntry.error);
   }, [form, failedEntry]);
+
+  function selectOutcome(outcome: string): void {
+    form.setValue("note", applyPreset(note, outcome, outcomes), EDIT_OPTIONS);
+    if (nextDate === null && !form.getFieldState("nextDate").isTouched) {
+      form.setValue("nextDate", suggestNextDate(outcome));
+    }
+  }
 
   const submitFollowUp = form.handleSubmit((input) =>
     saveFollowUp(lead, input).then(() => {
@@ -94,9 +105,7 @@ export function FollowUpForm({ lead, defaultValues, failedEntry }: Props): React
             role="radio"
             label={outcome}
             isSelected={note.startsWith(outcome)}
-            onPress={() =>
-              form.setValue("note", applyPreset(note, outcome, outcomes), EDIT_OPTIONS)
-            }
+            onPress={() => selectOutcome(outcome)}
           />
         ))}
       </ChipRow>
