@@ -1,4 +1,4 @@
-import { StackActions } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -12,6 +12,7 @@ import { useDraft } from "../../hooks/sync/useDraft";
 import { useSaveSale } from "../../hooks/sync/useSaveRecord";
 import { useLeaveAfterSave } from "../../hooks/useLeaveAfterSave";
 import { useShowSuccess } from "../../hooks/useShowSuccess";
+import { matchesRoute } from "../../navigation/matchesRoute";
 import type { LeadReference } from "../../sync/outboxEntry";
 import { showErrorToast } from "../../utils/errorMessages";
 import type { SaleFormValues } from "../../utils/sales/saleFormValues";
@@ -45,6 +46,7 @@ export function SaleForm({
   rejectReason,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const leaveAfterSave = useLeaveAfterSave();
   const showSuccess = useShowSuccess();
   const saveSale = useSaveSale(entry?.id);
@@ -62,13 +64,21 @@ export function SaleForm({
   });
   const points = isBrandTyre ? quantity * pointsPerTyre : 0;
 
+  /** Replaces the previous attempt's detail screen if it is in the stack, and else this form. */
+  function openSale(saleId: string): void {
+    const previousParams = { saleId: entry?.id ?? replacesSaleId ?? saleId };
+    const isInStack = navigation
+      .getState()
+      ?.routes.some((route) => matchesRoute(route, "SaleDetail", previousParams));
+    leaveAfterSave(StackActions[isInStack ? "popTo" : "replace"]("SaleDetail", { saleId }));
+  }
+
   const submitSale = form.handleSubmit(async (input) => {
     try {
       const saleId = await saveSale(lead, { ...input, replacesSaleId });
       draft.clearDraft();
       showSuccess(t("saleForm.saved"));
-      // Replaces the previous attempt's detail screen if it is in the stack, and else this form.
-      leaveAfterSave(StackActions.popTo("SaleDetail", { saleId }));
+      openSale(saleId);
     } catch (error) {
       showErrorToast(error);
     }

@@ -1,6 +1,7 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { toast } from "sonner-native";
 
 import { useSheet } from "../../hooks/useSheet";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
@@ -26,6 +27,8 @@ export function OutboxEntryActions({ entry }: { entry: OutboxEntry }): ReactElem
   const hasDependents = useAppSelector((state) => selectDependentEntries(state, entry).length > 0);
 
   function openForm(): void {
+    // The failure toast would cover a marked field at the end of the form.
+    toast.dismiss();
     const params = { entryId: entry.id, leadId: entry.lead.id };
     if (entry.kind === "lead") navigation.navigate("NewLead", { entryId: entry.id });
     else navigation.navigate(entry.kind === "sale" ? "RecordSale" : "FollowUp", params);

@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { type SaleReviewInput, useReviewSaleMutation } from "../../api/generated";
+import { matchesRoute } from "../../navigation/matchesRoute";
 import { useLeaveAfterSave } from "../useLeaveAfterSave";
 import { useShowSuccess } from "../useShowSuccess";
 
@@ -17,7 +18,12 @@ export function useReviewSale(saleId: string): (input: SaleReviewInput) => Promi
     showSuccess(t(status === "approved" ? "saleReview.approved" : "saleReview.rejected"));
     if (!navigation.isFocused()) return;
     const nextSaleId = reviewQueue?.nextSaleId;
-    if (nextSaleId) leaveAfterSave(StackActions.replace("SaleDetail", { saleId: nextSaleId }));
-    else leaveAfterSave();
+    // Compare or a notification may have opened this sale over the next one.
+    const previousRoute = navigation.getState()?.routes.at(-2);
+    if (nextSaleId && !matchesRoute(previousRoute, "SaleDetail", { saleId: nextSaleId })) {
+      leaveAfterSave(StackActions.replace("SaleDetail", { saleId: nextSaleId }));
+    } else {
+      leaveAfterSave();
+    }
   };
 }

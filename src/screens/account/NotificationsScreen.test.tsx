@@ -72,6 +72,14 @@ describe("list", () => {
     expect(getReadRequestBodies()).toEqual([{ ids: [item.id] }]);
   });
 
+  it("leads from a registration decision to the first screen", async () => {
+    await openNotifications(buildNotification({ type: "registration_approved" }));
+
+    await pressControl(/Your shop is approved/);
+
+    expect(screen.getByRole("tab", { name: "Home" })).toBeSelected();
+  });
+
   it("marks all notifications as read", async () => {
     await openNotifications(buildNotification());
 
@@ -100,6 +108,17 @@ describe("a tap on a system notification", () => {
       name: "LeadDetail",
       params: { leadId },
     });
+  });
+
+  it("does not open the visible lead a second time", async () => {
+    await renderApp({ api, services });
+    await openScreen("LeadDetail", { leadId });
+
+    act(tapNotification);
+    await advanceTime();
+    await pressControl("Back");
+
+    expect(screen.getByRole("tab", { name: "Home" })).toBeSelected();
   });
 
   it("opens the lead from a cold start", async () => {

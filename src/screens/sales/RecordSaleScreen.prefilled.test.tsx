@@ -4,7 +4,7 @@ import { type Failure, FakeApi } from "../../../dev/api/FakeApi";
 import { buildSaleContent } from "../../../dev/api/inputFactories";
 import { fillField, pressControl } from "../../../dev/testing/actions";
 import { advanceTime, openScreen, renderApp } from "../../../dev/testing/renderApp";
-import { getSerialField, submitSale, typeSerial } from "../../../dev/testing/saleForm";
+import { fillInvoice, getSerialField, submitSale, typeSerial } from "../../../dev/testing/saleForm";
 import { saveEntry } from "../../store/outboxThunks";
 
 const DUPLICATE_SERIAL: Failure = {
@@ -50,6 +50,13 @@ describe("fixing a failed outbox entry", () => {
     expect(screen.getByRole("alert", { name: /K7A2290980 is already on/ })).toBeOnTheScreen();
   });
 
+  test("dismisses the failure toast", async () => {
+    await renderFailedSaleForm("POST /sales", DUPLICATE_SERIAL);
+    await advanceTime(1000);
+
+    expect(screen.queryByText(/^The sale to .* was not sent$/)).toBeNull();
+  });
+
   test("clears the mark when that field changes", async () => {
     await renderFailedSaleForm("POST /sales", DUPLICATE_SERIAL);
     await typeSerial(1, "K7A2291045");
@@ -89,6 +96,28 @@ describe("resubmitting a rejected sale", () => {
     await renderRejectedSaleForm();
 
     expect(screen.getByRole("heading", { name: "Record sale" })).toBeOnTheScreen();
+    expect(screen.getByText("Invoice does not match")).toBeOnTheScreen();
+  });
+
+  test("replaces the rejected sale's screen", async () => {
+    await renderRejectedSaleForm();
+    await submitSale();
+    await pressControl("Back");
+
+    expect(screen.getByRole("tab", { name: "Home" })).toBeSelected();
+  });
+
+  test("stays open below a sale that is recorded on another lead", async () => {
+    const { api } = await renderRejectedSaleForm();
+    await openScreen("LeadDetail", { leadId: api.addLead({ id: "other-lead" }).id });
+    await pressControl("Record sale");
+    await typeSerial(1, "K7A2291046");
+    await fillInvoice();
+    await submitSale();
+
+    await pressControl("Back");
+    await pressControl("Back");
+
     expect(screen.getByText("Invoice does not match")).toBeOnTheScreen();
   });
 

@@ -156,3 +156,21 @@ describe("losing the connection", () => {
     expect(screen.getByLabelText("Reason")).toHaveDisplayValue("Stamp is missing");
   });
 });
+
+test("a decision returns to the next sale when it is already open below", async () => {
+  const api = new FakeApi();
+  const otherSale = api.addSale({
+    allowedActions: ["review"],
+    reviewQueue: { position: 2, pendingCount: 2, nextSaleId: "first-sale" },
+  });
+  await renderReview(
+    { id: "first-sale", warnings: [{ type: "duplicate_file", serial: null, otherSale }] },
+    api,
+  );
+  await pressControl("Compare");
+  await approveSale();
+
+  await pressControl("Back");
+
+  expect(screen.getByRole("heading", { name: "Approvals" })).toBeOnTheScreen();
+});
