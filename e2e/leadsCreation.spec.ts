@@ -116,6 +116,22 @@ test("each tyre of a 22-wheel truck has its own 48 px target at 320 px", async (
   }
 });
 
+test("the error for a truck's unmarked tyres scrolls to Mark the rest good", async ({
+  openApp,
+  programme,
+}) => {
+  const page = await openApp(programme.expert);
+  await pressButton(page, "New lead");
+  await fillLeadForm(page);
+  await chooseRadio(page, "Truck");
+  await chooseRadio(page, "22");
+  await chooseRadio(page, "Warm");
+
+  await pressButton(page, "Save lead");
+
+  await expect(page.getByRole("button", { name: "Mark the rest good" })).toBeInViewport();
+});
+
 test("the server accepts every tyre layout that the app offers", async ({ programme }) => {
   for (const vehicleType of VEHICLE_TYPES) {
     for (const wheelCount of getWheelCounts(vehicleType)) {

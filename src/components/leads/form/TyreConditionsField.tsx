@@ -1,6 +1,6 @@
 import { type ComponentProps, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { VehicleType } from "../../../api/generated";
 import { colors, spacing } from "../../../constants/theme";
@@ -43,22 +43,23 @@ export function TyreConditionsField({ form, vehicleType }: Props): ReactElement 
   const conditionErrors = slots.map((_, index) => errors?.[index]?.condition?.message);
   const error = [errors?.message, ...conditionErrors, ...treadErrors].find(Boolean);
 
+  // The header is inside the field, so that the scroll to an error shows "Mark the rest good".
   return (
-    <>
-      <SectionHeader
-        title={t("tyres.title")}
-        action={
-          conditions.includes(null)
-            ? { label: t("tyres.markRestGood"), onPress: markRemainingGood }
-            : undefined
-        }
-      />
-      <WheelCountPicker
-        vehicleType={vehicleType}
-        value={wheelCount}
-        onChange={(newCount) => setTyreLayout(form, vehicleType, newCount)}
-      />
-      <Field error={error}>
+    <Field error={error}>
+      <View style={styles.section}>
+        <SectionHeader
+          title={t("tyres.title")}
+          action={
+            conditions.includes(null)
+              ? { label: t("tyres.markRestGood"), onPress: markRemainingGood }
+              : undefined
+          }
+        />
+        <WheelCountPicker
+          vehicleType={vehicleType}
+          value={wheelCount}
+          onChange={(newCount) => setTyreLayout(form, vehicleType, newCount)}
+        />
         <Card style={[styles.card, error !== undefined && styles.invalid]}>
           <AppText variant="small" tone={error ? "primary" : undefined} isCentered>
             {t("tyres.hint")}
@@ -87,8 +88,8 @@ export function TyreConditionsField({ form, vehicleType }: Props): ReactElement 
             onChange={(changes) => updateTyre(selectedIndex, changes)}
           />
         </Card>
-      </Field>
-    </>
+      </View>
+    </Field>
   );
 }
 
@@ -103,6 +104,7 @@ function FormTyreMarker({ form, index, ...props }: MarkerProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  section: { gap: spacing.md },
   card: { padding: spacing.md },
   invalid: { boxShadow: `0 0 0 2px ${colors.primary}` },
 });
