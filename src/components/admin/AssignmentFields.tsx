@@ -1,8 +1,8 @@
-import type { ReactElement } from "react";
-import { useController } from "react-hook-form";
+import { type ReactElement, useState } from "react";
+import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import type { UserSummary } from "../../api/generated";
+import { useLazyListUsersQuery, type UserSummary } from "../../api/generated";
 import { useSheet } from "../../hooks/useSheet";
 import type { Assignment } from "../../utils/admin/assignment";
 import { toNamedRecord } from "../../utils/admin/namedRecord";
@@ -10,8 +10,16 @@ import { SelectField } from "../forms/SelectField";
 import { TerritoryPickerSheet } from "./TerritoryPickerSheet";
 import { UserPickerSheet } from "./UserPickerSheet";
 
+interface TerritoryFieldProps {
+  isOptional?: boolean;
+  onSelect?: (territoryId: string) => void;
+}
+
 /** The `territory` field of the surrounding FormProvider. */
-export function TerritoryField({ isOptional = false }: { isOptional?: boolean }): ReactElement {
+export function TerritoryField({
+  isOptional = false,
+  onSelect,
+}: TerritoryFieldProps): ReactElement {
   const { t } = useTranslation();
   const [sheet, openSheet] = useSheet();
   const { field, fieldState } = useController<Assignment, "territory">({ name: "territory" });
@@ -28,7 +36,10 @@ export function TerritoryField({ isOptional = false }: { isOptional?: boolean })
       <TerritoryPickerSheet
         {...sheet}
         selectedId={field.value?.id}
-        onSelect={({ id, name }) => field.onChange({ id, name })}
+        onSelect={({ id, name }) => {
+          field.onChange({ id, name });
+          onSelect?.(id);
+        }}
         clearOption={isOptional ? clearOption : undefined}
       />
     </>
@@ -41,6 +52,26 @@ export function AssignmentFields(): ReactElement {
   const [sheet, openSheet] = useSheet();
   const { field: territory } = useController<Assignment, "territory">({ name: "territory" });
   const { field, fieldState } = useController<Assignment, "teamLeader">({ name: "teamLeader" });
+  const { getValues } = useFormContext<Assignment>();
+  const [listUsers] = useLazyListUsersQuery();
+  const [suggestedId, setSuggestedId] = useState<string | null>(null);
+
+  /** Sets `teamLeader` to the territory's only one, unless the admin has chosen another. */
+  async function suggestTeamLeader(territoryId: string): Promise<void> {
+    if (field.value?.id === suggestedId) field.onChange(null);
+    const { data } = await listUsers({
+      territoryId,
+      role: "team_leader",
+      status: "active",
+      limit: 2,
+    });
+    const [leader, otherLeader] = data?.items ?? [];
+    const values = getValues();
+    if (!leader || otherLeader || values.teamLeader) return;
+    if (leader.territoryId !== values.territory?.id) return;
+    setSuggestedId(leader.id);
+    field.onChange({ id: leader.id, name: leader.name });
+  }
 
   function selectTeamLeader({ id, name, territoryId, territoryName }: UserSummary): void {
     field.onChange({ id, name });
@@ -49,7 +80,7 @@ export function AssignmentFields(): ReactElement {
 
   return (
     <>
-      <TerritoryField />
+      <TerritoryField onSelect={(territoryId) => void suggestTeamLeader(territoryId)} />
       <SelectField
         label={t("roles.team_leader")}
         value={field.value?.name}

@@ -1,15 +1,23 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { pressControl } from "../../../dev/testing/actions";
-import { buildRegistration } from "../../../dev/testing/adminFactories";
+import {
+  buildRegistration,
+  buildTeamLeader,
+  buildTerritory,
+} from "../../../dev/testing/adminFactories";
 import { renderAdminApp } from "../../../dev/testing/renderAdminApp";
 import { advanceTime, openScreen } from "../../../dev/testing/renderApp";
 import type { Registration } from "../../api/generated";
 
 const REVIEW_ROUTE = "POST /admin/registrations/{id}/review";
 
-async function renderReview(overrides: Partial<Registration> = {}) {
-  const app = await renderAdminApp({ registrations: [buildRegistration(overrides)] });
+async function renderReview(overrides: Partial<Registration> = {}, users = [buildTeamLeader()]) {
+  const app = await renderAdminApp({
+    users,
+    territories: [buildTerritory(), buildTerritory({ id: "territory-2", name: "Nashik" })],
+    registrations: [buildRegistration(overrides)],
+  });
   await openScreen("RegistrationReview", { registrationId: "shop-1" });
   return app;
 }
@@ -46,6 +54,32 @@ test("an approval defaults to the chosen team leader's territory", async () => {
     territoryId: "territory-1",
     teamLeaderId: "leader-1",
   });
+});
+
+test.each([
+  [["Kavita Rao"], "Kavita Rao"],
+  [["Kavita Rao", "Sanjay Kulkarni"], "Choose"],
+])("a territory with the team leaders %p sets that field to %p", async (names, expected) => {
+  await renderReview(
+    {},
+    names.map((name) => buildTeamLeader({ id: name, name })),
+  );
+
+  await pressControl("Territory: Choose");
+  await pressControl(/Pune West/, "radio");
+
+  expect(screen.getByRole("button", { name: `Team leader: ${expected}` })).toBeOnTheScreen();
+});
+
+test("another territory removes the suggested team leader", async () => {
+  await renderReview();
+  await pressControl("Territory: Choose");
+  await pressControl(/Pune West/, "radio");
+
+  await pressControl("Territory: Pune West");
+  await pressControl(/Nashik/, "radio");
+
+  expect(screen.getByRole("button", { name: "Team leader: Choose" })).toBeOnTheScreen();
 });
 
 test("a team leader who was deactivated meanwhile is an error on that field", async () => {
