@@ -127,6 +127,7 @@ class Simulation:
     async def deactivate_and_restore_dealer(self):
         await self.update_user(self.spare_dealer, status="inactive")
         await self.update_user(self.spare_dealer, status="active")
+        await self.factory.reload_record(self.spare_dealer)
         await self.map_spare_dealer()
         for lead in self.leads:
             if lead.dealer is self.spare_dealer and lead.status in NOT_CLOSED:

@@ -62,8 +62,8 @@ class Factory:
                 setattr(record, name, value)
 
     async def reload_record(self, record):
-        async with self.session_factory() as session:
-            return await session.get_one(type(record), record.id)
+        await self.update_record(record)
+        return record
 
     async def create_territory(self, **overrides):
         defaults = {"name": f"Territory {next(sequence)}", "points_per_tyre": 50}
