@@ -35,12 +35,12 @@ it("refuses a larger PDF before it enters the outbox", async () => {
   services.documentPicker.document.sizeBytes = TEN_MEGABYTES + 1;
 
   expect(await pickPdf()).toBeNull();
-  expect(toast.error).toHaveBeenLastCalledWith(t("errors.file_too_large"));
+  expect(toast.error).toHaveBeenLastCalledWith(t("errors.file_too_large"), expect.anything());
 });
 
 it("reports a PDF that cannot be stored", async () => {
   jest.spyOn(services.files, "persistFile").mockRejectedValue(new Error("ENOSPC"));
 
   expect(await pickPdf()).toBeNull();
-  expect(toast.error).toHaveBeenLastCalledWith(t("errors.storage_error"));
+  expect(toast.error).toHaveBeenLastCalledWith(t("errors.storage_error"), expect.anything());
 });
