@@ -15,7 +15,8 @@ const ROLES = ["expert", "dealer", "team_leader", "admin"];
 const SMALL_PHONE = { width: 320, height: 640 };
 
 async function switchLanguage(page: Page, englishName: string) {
-  await page.getByLabel("Profile", { exact: true }).filter({ visible: true }).click();
+  const profile = { name: "Profile", exact: true };
+  await page.getByRole("tab", profile).or(page.getByRole("button", profile)).click();
   await page.getByRole("button", { name: "Language" }).click();
   await page.getByRole("radio", { name: englishName }).click();
 }
