@@ -7,11 +7,12 @@ import type { FollowUpInput, LeadInput } from "../../src/sync/outboxEntry";
 import { FakeApi } from "../api/FakeApi";
 import { buildFollowUpContent, buildLeadContent, buildSaleContent } from "../api/inputFactories";
 import { createFakeServices } from "../fakes/createFakeServices";
+import { startFakeClock } from "./fakeClock";
 
 export const SERVER_ERROR = { status: 500, code: "internal_error" } as const;
 export const MAX_BACKOFF_MS = 60_000;
 
-beforeEach(() => void jest.useFakeTimers());
+beforeEach(startFakeClock);
 afterEach(() => jest.clearAllTimers());
 
 /** Runs pending requests and timers. The default covers a refetch and a write of the cache. */

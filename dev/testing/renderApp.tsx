@@ -10,6 +10,7 @@ import { languageSelected } from "../../src/store/preferencesSlice";
 import { completeSignIn } from "../../src/store/sessionThunks";
 import { FakeApi } from "../api/FakeApi";
 import { createFakeServices } from "../fakes/createFakeServices";
+import { startFakeClock } from "./fakeClock";
 
 interface Options {
   /** Overrides of the signed-in account, or null to start signed out. */
@@ -22,7 +23,7 @@ interface Options {
 
 const runtimes: Runtime[] = [];
 
-beforeEach(() => void jest.useFakeTimers());
+beforeEach(startFakeClock);
 afterEach(() => {
   runtimes.splice(0).forEach((runtime) => runtime.stop());
   toast.dismiss();
