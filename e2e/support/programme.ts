@@ -47,7 +47,7 @@ export async function getSeededUser(role: string, status = "active") {
  * `dealer` is the default dealer. Names end in `suffix`, so that an admin's search finds one user.
  */
 export async function createProgramme(renderPhoto: PhotoRenderer) {
-  const suffix = generateDigits(5);
+  const suffix = generateDigits(8);
   const admin = await getSeededUser("admin");
 
   async function createUser({ name, ...input }: Omit<UserInput, "phone">) {
